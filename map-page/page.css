@@ -1,0 +1,5 @@
+html,
+body {
+  margin: 0;
+  height: 100%;
+}
