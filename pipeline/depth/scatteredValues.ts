@@ -1,0 +1,28 @@
+import type { LonLat } from './grid';
+
+export interface ScatteredValue {
+  position: LonLat;
+  value: number;
+}
+
+/** Cosine of the bays' mean latitude. */
+const LON_SCALE = 0.785;
+/** About 100 m; keeps the weight finite at a sample's own position. */
+const MIN_SQUARED_DISTANCE_DEG = 1e-6;
+
+/** Inverse distance weighting, with weights of `distance ** -exponent`. */
+export function interpolateScatteredValues(
+  samples: ScatteredValue[],
+  [lon, lat]: LonLat,
+  exponent: number,
+): number {
+  let weightedSum = 0;
+  let weightSum = 0;
+  for (const { position, value } of samples) {
+    const squaredDistance = ((position[0] - lon) * LON_SCALE) ** 2 + (position[1] - lat) ** 2;
+    const weight = (squaredDistance + MIN_SQUARED_DISTANCE_DEG) ** (-exponent / 2);
+    weightedSum += weight * value;
+    weightSum += weight;
+  }
+  return weightedSum / weightSum;
+}
