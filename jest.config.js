@@ -16,10 +16,12 @@ const ES_MODULE_PACKAGES = [
 
 const commonOptions = {
   moduleNameMapper: {
+    // The package exports only the "import" condition, which Jest's CommonJS resolver skips.
+    '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor/dist/index.js',
     '^@/assets/(.*)$': '<rootDir>/assets/$1',
     '^@/(.*)$': '<rootDir>/src/$1',
   },
-  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/package.json'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
   ),
@@ -55,5 +57,12 @@ module.exports = {
     },
     createPhoneProject('ios', ['<rootDir>/test/**/*.test.ts?(x)']),
     createPhoneProject('android', ['<rootDir>/test/{app,adapters}/**/*.test.ts?(x)']),
+    {
+      ...nodeOptions,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/e2e/support/globalSetup.ts',
+      globalTeardown: '<rootDir>/test/e2e/support/globalTeardown.ts',
+    },
   ],
 };

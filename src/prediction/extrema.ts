@@ -1,0 +1,148 @@
+/** Finds the extrema that stepping a series minute by minute finds, without taking every step. */
+import type { Series } from '@/prediction/harmonicSeries';
+import { memoiseRecent } from '@/prediction/memoise';
+
+const SCAN_STEP_MIN = 10;
+/** Extrema are found and cached in blocks at fixed times, so no result depends on the query. */
+const BLOCK_LENGTH_MIN = 180;
+const CACHED_BLOCK_COUNT = 80;
+/** How far a search looks to either side of an extremum: one semidiurnal cycle. */
+export const SEARCH_REACH_MIN = 12 * 60;
+
+export interface Extremum {
+  minute: number;
+  value: number;
+  isMaximum: boolean;
+}
+
+/** Later (1) or earlier (-1). */
+export type Direction = 1 | -1;
+
+export interface IndexedSeries {
+  getValue: Series;
+  getBlockExtrema: (block: number) => readonly Extremum[];
+}
+
+function scanBlock(getValue: Series, block: number): Extremum[] {
+  const extrema: Extremum[] = [];
+  const blockStart = block * BLOCK_LENGTH_MIN;
+  const { abs } = Math;
+  let startValue = getValue(blockStart);
+  let endValue = getValue(blockStart + SCAN_STEP_MIN);
+  let previousChange = startValue - getValue(blockStart - SCAN_STEP_MIN);
+  for (let start = blockStart; start < blockStart + BLOCK_LENGTH_MIN; start += SCAN_STEP_MIN) {
+    const nextValue = getValue(start + 2 * SCAN_STEP_MIN);
+    const change = endValue - startValue;
+    const nextChange = nextValue - endValue;
+    // The slope cannot reach zero in an interval where it exceeds its own variation.
+    const isMonotonic =
+      abs(change) > abs(change - previousChange) && abs(change) > abs(nextChange - change);
+    if (!isMonotonic) {
+      let before = getValue(start - 1);
+      let value = startValue;
+      for (let minute = start; minute < start + SCAN_STEP_MIN; minute++) {
+        const after = getValue(minute + 1);
+        const isMaximum = value >= before;
+        if (isMaximum !== after >= value) extrema.push({ minute, value, isMaximum });
+        before = value;
+        value = after;
+      }
+    }
+    previousChange = change;
+    startValue = endValue;
+    endValue = nextValue;
+  }
+  return extrema;
+}
+
+/** `getValue` must be smooth: index a squared speed, since a speed has a corner at zero. */
+export function indexSeries(getValue: Series): IndexedSeries {
+  return {
+    getValue,
+    getBlockExtrema: memoiseRecent(CACHED_BLOCK_COUNT, (block: number) =>
+      scanBlock(getValue, block),
+    ),
+  };
+}
+
+/**
+ * The first accepted extremum from `fromMinute` to `toMinute`, both inclusive. The search runs
+ * backwards if `toMinute` is the earlier, and scans no further than it must.
+ */
+export function findExtremum(
+  series: IndexedSeries,
+  fromMinute: number,
+  toMinute: number,
+  isAccepted: (extremum: Extremum) => boolean,
+): Extremum | null {
+  const direction = toMinute >= fromMinute ? 1 : -1;
+  const endBlock = Math.floor(toMinute / BLOCK_LENGTH_MIN) + direction;
+  let block = Math.floor(fromMinute / BLOCK_LENGTH_MIN);
+  if (!Number.isFinite(endBlock - block)) {
+    throw new RangeError(`Expected finite minutes, received ${fromMinute} and ${toMinute}.`);
+  }
+  for (; block !== endBlock; block += direction) {
+    const extrema = series.getBlockExtrema(block);
+    for (let index = 0; index < extrema.length; index++) {
+      const extremum = extrema[direction === 1 ? index : extrema.length - 1 - index];
+      if ((extremum.minute - toMinute) * direction > 0) return null;
+      if ((extremum.minute - fromMinute) * direction >= 0 && isAccepted(extremum)) return extremum;
+    }
+  }
+  return null;
+}
+
+/** The first accepted extremum within reach on one side of `origin`. */
+export function findNeighbour(
+  series: IndexedSeries,
+  origin: Extremum,
+  direction: Direction,
+  isAccepted: (extremum: Extremum) => boolean,
+): Extremum | null {
+  const { minute } = origin;
+  return findExtremum(
+    series,
+    minute + direction,
+    minute + direction * SEARCH_REACH_MIN,
+    isAccepted,
+  );
+}
+
+/** All extrema with `startMinute <= minute < endMinute`. */
+export function listExtrema(
+  series: IndexedSeries,
+  startMinute: number,
+  endMinute: number,
+): Extremum[] {
+  const extrema: Extremum[] = [];
+  if (endMinute <= startMinute) return extrema;
+  findExtremum(series, startMinute, endMinute, (extremum) => {
+    if (extremum.minute < endMinute) extrema.push(extremum);
+    return false;
+  });
+  return extrema;
+}
+
+/**
+ * Whether the series retreats from `origin` by `prominence` on both sides before it passes it.
+ * `toMagnitude` converts the series' values to the unit of `prominence`. Prominent minima and
+ * maxima alternate.
+ */
+export function isProminent(
+  series: IndexedSeries,
+  origin: Extremum,
+  prominence: number,
+  toMagnitude: (value: number) => number,
+): boolean {
+  const sign = origin.isMaximum ? -1 : 1;
+  const magnitude = toMagnitude(origin.value);
+  const getRetreat = (value: number): number => sign * (toMagnitude(value) - magnitude);
+  const retreatsTowards = (direction: Direction): boolean => {
+    const decisive = findNeighbour(series, origin, direction, ({ value }) => {
+      const retreat = getRetreat(value);
+      return retreat < 0 || retreat >= prominence;
+    });
+    return decisive !== null && getRetreat(decisive.value) > 0;
+  };
+  return retreatsTowards(1) && retreatsTowards(-1);
+}
