@@ -8,7 +8,7 @@ import {
   type NodeWeights,
 } from '@/prediction/gridWeights';
 import { evaluateAllNodes } from '@/prediction/harmonicTerms';
-import { findLevelWeights } from '@/prediction/levelWeights';
+import { findCoarseGridWeights } from '@/prediction/coarseGridWeights';
 import type { BayModel, CurrentGrid, LevelGrid, TidalModel } from '@/prediction/tidalModel';
 
 /** One bay at one instant. The first five arrays have one entry for each node of `grid`. */
@@ -57,7 +57,7 @@ function createBayField(model: TidalModel, { currents, levels }: BayModel): BayF
     northMps: new Float32Array(nodePositions.length),
     waterDepthsM: new Float32Array(nodePositions.length),
     levelWeights: nodePositions.map((position) =>
-      findLevelWeights(levels, model.waterMask, position),
+      findCoarseGridWeights(levels, model.waterMask, position),
     ),
     levelGrid: levels,
     levelHeightsM: new Float32Array(levels.levelTerms.majorScales.length),

@@ -9,7 +9,7 @@ import {
 import { interpolateNodeValues, type NodeWeights } from '@/prediction/gridWeights';
 import { createHarmonicSeries, type Series } from '@/prediction/harmonicSeries';
 import { getOscillationRms, interpolateTerms } from '@/prediction/harmonicTerms';
-import { findLevelWeights } from '@/prediction/levelWeights';
+import { findCoarseGridWeights } from '@/prediction/coarseGridWeights';
 import { memoiseByObject, memoiseRecent } from '@/prediction/memoise';
 import { findPointWeights, type PointWeights } from '@/prediction/pointWeights';
 import { RIP_SITE } from '@/prediction/sites';
@@ -105,7 +105,7 @@ export const getFlowSeries = memoiseByObject(({ model, weights }: PredictionPoin
 export const getLevelSeries = memoiseByObject((point: PredictionPoint): LevelSeries => {
   const { model, position, weights } = point;
   const { levels } = model.bays[weights.bayIndex];
-  const levelWeights = findLevelWeights(levels, model.waterMask, weights.site ?? position);
+  const levelWeights = findCoarseGridWeights(levels, model.waterMask, weights.site ?? position);
   const terms = interpolateTerms(levels.levelTerms, levelWeights);
   return { height: indexSeries(createHarmonicSeries(model.levelConstituents, terms)), terms };
 });

@@ -4,17 +4,17 @@ import {
   findNearestWeights,
   type NodeWeights,
 } from '@/prediction/gridWeights';
-import type { LevelGrid, WaterMask } from '@/prediction/tidalModel';
+import type { NodeGrid, WaterMask } from '@/prediction/tidalModel';
 import { crossesLand } from '@/prediction/waterMask';
 
 const SEARCH_RADIUS_CELLS = 2;
 
 /**
- * Weights on the level grid for a position that has current data. That grid is too coarse to
- * enter every inlet, so the last resort is its nearest node.
+ * Weights on the level or fetch grid for a position that has current data. Those grids are too
+ * coarse to enter every inlet, so the last resort is the nearest node.
  */
-export function findLevelWeights(
-  grid: LevelGrid,
+export function findCoarseGridWeights(
+  grid: NodeGrid,
   mask: WaterMask,
   position: Position,
 ): NodeWeights {
@@ -27,7 +27,8 @@ export function findLevelWeights(
       (nodePosition) => !crossesLand(mask, position, nodePosition),
     ) ??
     findNearestWeights(grid, position, SEARCH_RADIUS_CELLS, () => true) ??
+    findNearestWeights(grid, position, 4 * SEARCH_RADIUS_CELLS, () => true) ??
     findNearestWeights(grid, position, Infinity, () => true);
-  if (!found) throw new Error('The level grid has no nodes.');
+  if (!found) throw new Error('The grid has no nodes.');
   return found;
 }
