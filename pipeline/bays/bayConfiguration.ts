@@ -1,0 +1,41 @@
+import type { StationId } from '../references/tideStations';
+
+/** Cell size at a longitude or latitude. It varies linearly between consecutive stops. */
+export type SpacingStop = readonly [coordinateDeg: number, cellSizeM: number];
+
+/** The open boundary's tide at one longitude: a station's tide, scaled and delayed. */
+export interface ForcingAnchor {
+  lon: number;
+  stationId: StationId;
+  amplitudeFactor: number;
+  delayMin: number;
+}
+
+/** A station at which the solver's M2 is scored, with the largest acceptable errors. */
+export interface StationTarget {
+  stationId: StationId;
+  amplitudeTolerance: number;
+  timeToleranceMin: number;
+}
+
+export interface BayConfiguration {
+  id: 'PP' | 'WP';
+  name: string;
+  /** Ascending. The first and last stops are the edges of the domain. */
+  lonSpacing: readonly SpacingStop[];
+  latSpacing: readonly SpacingStop[];
+  /**
+   * A position in the bay. Only water connected to it is modelled, and the open boundary is
+   * wherever that water meets the edge of the domain.
+   */
+  seed: { lon: number; lat: number };
+  /** Depths are capped at this value, which sets the gravity-wave substep. */
+  maxDepthM: number;
+  /** Returns Manning's n for a cell whose depth below mean sea level is `depthM`. */
+  getManningCoefficient: (lon: number, lat: number, depthM: number) => number;
+  /** Ascending in longitude; interpolated linearly between anchors and constant beyond them. */
+  forcingAnchors: readonly ForcingAnchor[];
+  stationTargets: readonly StationTarget[];
+  /** The gauge whose spectrum separates constituents that the run is too short to resolve. */
+  inferenceStationId: StationId;
+}

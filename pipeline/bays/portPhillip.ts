@@ -1,0 +1,40 @@
+import type { BayConfiguration } from './bayConfiguration';
+
+export const PORT_PHILLIP: BayConfiguration = {
+  id: 'PP',
+  name: 'Port Phillip',
+  lonSpacing: [
+    [144.34, 600],
+    [144.53, 600],
+    [144.595, 140],
+    [144.73, 140],
+    [144.76, 150],
+    [144.89, 150],
+    [144.97, 700],
+    [145.145, 700],
+  ],
+  latSpacing: [
+    [-38.46, 700],
+    [-38.38, 150],
+    [-38.33, 140],
+    [-38.26, 140],
+    [-38.18, 550],
+    [-38.08, 600],
+    [-38.0, 900],
+    [-37.83, 900],
+  ],
+  seed: { lon: 144.9, lat: -38.1 },
+  maxDepthM: 100,
+  getManningCoefficient: () => 0.032,
+  forcingAnchors: [{ lon: 144.6, stationId: 'lorne', amplitudeFactor: 0.95, delayMin: 0 }],
+  stationTargets: [
+    { stationId: 'point-lonsdale', amplitudeTolerance: 0.1, timeToleranceMin: 10 },
+    { stationId: 'queenscliff', amplitudeTolerance: 0.1, timeToleranceMin: 10 },
+    { stationId: 'west-channel-pile', amplitudeTolerance: 0.05, timeToleranceMin: 8 },
+    { stationId: 'hovell-pile', amplitudeTolerance: 0.05, timeToleranceMin: 8 },
+    { stationId: 'point-richards', amplitudeTolerance: 0.05, timeToleranceMin: 8 },
+    { stationId: 'geelong', amplitudeTolerance: 0.05, timeToleranceMin: 8 },
+    { stationId: 'williamstown', amplitudeTolerance: 0.05, timeToleranceMin: 8 },
+  ],
+  inferenceStationId: 'williamstown',
+};

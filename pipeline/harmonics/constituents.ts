@@ -1,0 +1,58 @@
+import { getStationPhasor, type TideStation } from '../references/tideStations';
+import type { AnalysisPlan } from './harmonicAnalysis';
+import { dividePhasors } from './phasor';
+
+function splitNames(text: string): string[] {
+  return text.trim().split(/\s+/);
+}
+
+/** Largest first, as the encoder expects. */
+export const CURRENT_CONSTITUENTS = splitNames(`
+  M2 S2 K1 N2 O1 L2 P1 M4 MU2 K2
+  NU2 M6 2MK3 2MK5 MK3 2N2 Q1 2MS6 2MO5 MSF LAMBDA2 T2 MN4 MS4 EP2 2SM2 SO3 SK3 2MN6 S1 MSN2 MM MF
+  J1 OO1 M8 MP1 SO1 2MP3 SIGMA1 MA2 MNK2 MQ3 3MK4 MK4 MSK5 NO1 THETA1 RHO1 Mnu4 NK3 SA
+`);
+
+export const LEVEL_CONSTITUENTS = splitNames(`
+  M2 S2 K1 N2 O1 P1 L2 MU2 SA K2
+  M4 Q1 NU2 SSA MN4 2N2 LAMBDA2 T2 EP2 MS4 M6 2MS6 2MK5 2MO5 J1 S1 MF MSF MM OO1 2SM2 RHO1 SIGMA1
+  2Q1 MA2 R2 N4 MK3 2MK3 2MN6 MSN2 M8
+`);
+
+/** The open boundary carries the daily and faster tides; slower ones drive almost no flow. */
+export const FORCING_CONSTITUENTS = splitNames(`
+  M2 S2 K1 N2 O1 P1 L2 MU2 K2 M4 Q1 NU2 MN4 2N2 LAMBDA2 T2 EP2 MS4 M6 2MS6 2MK5 J1 OO1 2SM2 RHO1
+`);
+
+/** Pairwise at least 0.47°/h apart, which 32 days resolve. */
+const RESOLVED_CONSTITUENTS = splitNames(`
+  MM MSF SIGMA1 Q1 O1 NO1 K1 J1 OO1 EP2 MU2 N2 M2 L2 S2 MSN2 2SM2 MQ3 2MK3 NK3 MK3 SK3
+  MN4 M4 MS4 2MO5 2MK5 MSK5 2MN6 M6 2MS6 M8
+`);
+
+/** Each unresolved constituent of the forcing, with its resolved neighbour. */
+const INFERENCE_REFERENCES = {
+  P1: 'K1',
+  RHO1: 'Q1',
+  K2: 'S2',
+  T2: 'S2',
+  NU2: 'N2',
+  LAMBDA2: 'L2',
+  '2N2': 'MU2',
+};
+
+/** Returns the plan for the long run, with inference ratios from `station`. */
+export function createAnalysisPlan(names: readonly string[], station: TideStation): AnalysisPlan {
+  return {
+    names,
+    resolvedNames: RESOLVED_CONSTITUENTS.filter((name) => names.includes(name)),
+    inferences: Object.entries(INFERENCE_REFERENCES).map(([name, referenceName]) => ({
+      name,
+      referenceName,
+      ratio: dividePhasors(
+        getStationPhasor(station, name),
+        getStationPhasor(station, referenceName),
+      ),
+    })),
+  };
+}

@@ -1,0 +1,17 @@
+import { join } from 'node:path';
+
+import { buildDepthModel } from './depth/buildDepthModel';
+import type { DepthModel } from './depth/depthModel';
+import { runCachedStage } from './stageCache';
+
+export function getDepthInputPaths(dataDirectory: string): string[] {
+  return ['pipeline/depth', 'pipeline/inputs', join(dataDirectory, 'geo')];
+}
+
+export function loadDepthModel(dataDirectory: string): Promise<DepthModel> {
+  return runCachedStage({
+    name: 'depth',
+    inputPaths: getDepthInputPaths(dataDirectory),
+    compute: () => buildDepthModel(dataDirectory),
+  });
+}

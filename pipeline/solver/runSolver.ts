@@ -1,0 +1,105 @@
+import { createHarmonicBasis } from '@/prediction/astronomy';
+import { HOUR_MS, SECOND_MS } from '@/time/durations';
+
+import { FORCING_CONSTITUENTS } from '../harmonics/constituents';
+import { evaluateTerms } from '../harmonics/terms';
+import type { ForcingComponent } from './boundaryForcing';
+import { advanceStep, createShallowWaterState, getCellVelocityMps } from './shallowWater';
+import { getWetIndexes, type SolverGrid } from './solverGrid';
+
+const STEP_S = 20;
+const RAMP_MS = 4 * HOUR_MS;
+
+/** Samples are stored in millimetres and millimetres per second. */
+const SAMPLES_PER_UNIT = 1000;
+
+/** A faster flow means that the run has become unstable. */
+const MAX_SPEED_MPS = 10;
+
+export interface RunSchedule {
+  /** Time of the first sample. The run starts from rest `spinUpMs` earlier. */
+  startTimeMs: number;
+  spinUpMs: number;
+  sampleIntervalMs: number;
+  sampleCount: number;
+}
+
+export type RunQuantity = 'level' | 'east' | 'north';
+
+/** The time series of every wet cell. Read it with `readSeries`. */
+export interface RunRecord {
+  timesMs: number[];
+  /** For each cell, the start of its series in `samples`; -1 on land. */
+  offsets: Int32Array;
+  samples: Record<RunQuantity, Int16Array>;
+}
+
+/** Returns one cell's level above the mean in metres, or its velocity in m/s. */
+export function readSeries(record: RunRecord, quantity: RunQuantity, index: number): Float64Array {
+  const offset = record.offsets[index];
+  if (offset < 0) throw new Error(`Cell ${index} is land and has no series.`);
+  const samples = record.samples[quantity].subarray(offset, offset + record.timesMs.length);
+  return new Float64Array(samples).map((sample) => sample / SAMPLES_PER_UNIT);
+}
+
+function createRecord(cellCount: number, wetIndexes: Int32Array, schedule: RunSchedule): RunRecord {
+  const { startTimeMs, sampleIntervalMs, sampleCount } = schedule;
+  const offsets = new Int32Array(cellCount).fill(-1);
+  wetIndexes.forEach((index, position) => (offsets[index] = position * sampleCount));
+  const createSamples = (): Int16Array => new Int16Array(wetIndexes.length * sampleCount);
+  return {
+    timesMs: Array.from(
+      { length: sampleCount },
+      (_, count) => startTimeMs + count * sampleIntervalMs,
+    ),
+    offsets,
+    samples: { level: createSamples(), east: createSamples(), north: createSamples() },
+  };
+}
+
+/** Runs the tide from rest. Calls `onProgress` with the completed fraction after each sample. */
+export function runSolver(
+  grid: SolverGrid,
+  forcing: readonly ForcingComponent[],
+  schedule: RunSchedule,
+  onProgress?: (fraction: number) => void,
+): RunRecord {
+  const state = createShallowWaterState(grid, STEP_S);
+  const wetIndexes = getWetIndexes(grid.depthsM);
+  const record = createRecord(grid.depthsM.length, wetIndexes, schedule);
+  const getBasis = createHarmonicBasis(FORCING_CONSTITUENTS);
+  const boundaryLevelsM = new Float64Array(grid.boundaryIndexes.length);
+  const restTimeMs = schedule.startTimeMs - schedule.spinUpMs;
+  let timeMs = restTimeMs;
+
+  function advanceTide(): void {
+    timeMs += STEP_S * SECOND_MS;
+    const ramp = (1 - Math.cos(Math.PI * Math.min(1, (timeMs - restTimeMs) / RAMP_MS))) / 2;
+    const basis = getBasis(timeMs);
+    boundaryLevelsM.fill(0);
+    for (const { terms, weights } of forcing) {
+      const levelM = ramp * evaluateTerms(terms, basis);
+      weights.forEach((weight, position) => (boundaryLevelsM[position] += weight * levelM));
+    }
+    advanceStep(state, boundaryLevelsM);
+  }
+
+  record.timesMs.forEach((sampleTimeMs, sample) => {
+    while (timeMs < sampleTimeMs) advanceTide();
+    for (const index of wetIndexes) {
+      const eastMps = getCellVelocityMps(state.eastFaces, index);
+      const northMps = getCellVelocityMps(state.northFaces, index);
+      if (!(Math.abs(eastMps) < MAX_SPEED_MPS && Math.abs(northMps) < MAX_SPEED_MPS)) {
+        throw new Error(
+          `Unstable at cell ${index}, sample ${sample}: ${eastMps}, ${northMps} m/s.`,
+        );
+      }
+      const position = record.offsets[index] + sample;
+      record.samples.level[position] = Math.round(state.levelsM[index] * SAMPLES_PER_UNIT);
+      record.samples.east[position] = Math.round(eastMps * SAMPLES_PER_UNIT);
+      record.samples.north[position] = Math.round(northMps * SAMPLES_PER_UNIT);
+    }
+    onProgress?.((sample + 1) / schedule.sampleCount);
+  });
+  return record;
+}
