@@ -1,10 +1,9 @@
-import { PALETTES } from '@/ui/palette';
+import { reportError } from './bridge';
+import { startPage } from './startPage';
 
-import { listenToApp, postToApp } from './bridge';
-
-listenToApp((message) => {
-  if (message.type !== 'setLayers') return;
-  document.body.style.background = PALETTES[message.layers.colorScheme].shallowWater;
-  postToApp({ type: 'drawn' });
-});
-postToApp({ type: 'ready' });
+window.addEventListener('error', (event) => reportError(event.message, false));
+try {
+  startPage();
+} catch (error) {
+  reportError(error, true);
+}

@@ -1,12 +1,13 @@
 /** Bundles `map-page/` and its data into one HTML file that makes no network request. */
 import { createHash } from 'node:crypto';
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/map/map.html');
+const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/data');
 
 function bundleEntryPoint(entryPoint: string): string {
   const { outputFiles } = buildSync({
@@ -19,6 +20,16 @@ function bundleEntryPoint(entryPoint: string): string {
     write: false,
   });
   return outputFiles[0].text;
+}
+
+/** Returns a block that the browser does not execute. `map-page/embeddedData.ts` reads it. */
+function createDataBlock(fileName: string): string {
+  const bytes = readFileSync(path.join(DATA_DIRECTORY, fileName));
+  // The escape keeps a `</script>` inside a JSON string from ending the block.
+  const text = fileName.endsWith('.json')
+    ? bytes.toString().replaceAll('<', '\\u003c')
+    : bytes.toString('base64');
+  return `<script type="text/plain" id="${fileName}">${text}</script>`;
 }
 
 function createPolicy(script: string): string {
@@ -47,6 +58,7 @@ function createPage(): string {
 </head>
 <body>
 <div id="map"></div>
+${readdirSync(DATA_DIRECTORY).map(createDataBlock).join('\n')}
 <script>${script}</script>
 </body>
 </html>

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import type { WeatherGrid } from '@/prediction/weather/weatherGrid';
+
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
 const positionSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
@@ -44,11 +46,28 @@ const viewportSchema = z.object({
 
 const userPositionSchema = positionSchema.extend({ accuracyM: z.number().min(0).nullable() });
 
+const weatherValueSchema = z.number().nullable();
+const weatherCellSchema = positionSchema.extend({
+  u10Mps: weatherValueSchema,
+  v10Mps: weatherValueSchema,
+  gustMps: weatherValueSchema,
+  capeJPerKg: weatherValueSchema,
+  swellHeightM: weatherValueSchema,
+  swellPeriodS: weatherValueSchema,
+  swellFromDeg: weatherValueSchema,
+});
+const weatherGridSchema: z.ZodType<WeatherGrid> = z.object({
+  runTimeMs: z.number(),
+  fetchedAtMs: z.number(),
+  hours: z.array(z.object({ validTimeMs: z.number(), cells: z.array(weatherCellSchema) })),
+});
+
 const appMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setLayers'), layers: layersSchema }),
   z.object({ type: z.literal('setSpots'), spots: z.array(spotSchema) }),
   z.object({ type: z.literal('setSelectedSpot'), id: z.string().nullable() }),
   z.object({ type: z.literal('setCurrentField'), timeMs: z.number() }),
+  z.object({ type: z.literal('setWeather'), grid: weatherGridSchema.nullable() }),
   z.object({ type: z.literal('setDraftPin'), position: positionSchema.nullable() }),
   z.object({ type: z.literal('setTappedPoint'), position: positionSchema.nullable() }),
   z.object({ type: z.literal('setUserPosition'), position: userPositionSchema.nullable() }),
@@ -100,7 +119,6 @@ export type WeatherLayer = z.infer<typeof weatherLayerSchema>;
 export type MapLayers = z.infer<typeof layersSchema>;
 export type MapSpot = z.infer<typeof spotSchema>;
 export type MapCamera = z.infer<typeof cameraSchema>;
-export type MapPosition = z.infer<typeof positionSchema>;
 export type MapUserPosition = z.infer<typeof userPositionSchema>;
 export type MapViewport = z.infer<typeof viewportSchema>;
 export type ScreenRectangle = z.infer<typeof rectangleSchema>;

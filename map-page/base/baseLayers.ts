@@ -1,0 +1,129 @@
+import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+
+import { CONTOUR_COLORS, DRYING_BANK_CLASS, SEABED_CLASSES } from '@/map/protocol/legends';
+import type { MapLayers } from '@/map/protocol/messages';
+import { PALETTES, type ColorScheme } from '@/ui/palette';
+
+/** The first layer above the water. Colour fields go beneath it, so the shoreline clips them. */
+export const FIRST_LAND_LAYER_ID = 'land';
+
+export const STIPPLE_IMAGE_ID = 'stipple';
+
+/** Water colours at 5, 10 and 20 m, between the palette's shallow and deep water. */
+const MIDDLE_WATER_COLORS: Record<ColorScheme, [string, string, string]> = {
+  light: ['#BEE0F2', '#D1E9F6', '#E6F3FA'],
+  dark: ['#183953', '#143048', '#0E2337'],
+};
+
+function interpolateByZoom(...stops: number[]): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], ...stops];
+}
+
+function getVisibility(isVisible: boolean): { visibility: 'visible' | 'none' } {
+  return { visibility: isVisible ? 'visible' : 'none' };
+}
+
+function createDepthLayers(colorScheme: ColorScheme): LayerSpecification[] {
+  const { shallowWater, deepWater } = PALETTES[colorScheme];
+  const [color5M, color10M, color20M] = MIDDLE_WATER_COLORS[colorScheme];
+  const stops = [0, shallowWater, 5, color5M, 10, color10M, 20, color20M, 50, deepWater];
+  return [
+    { id: 'shallows', type: 'background', paint: { 'background-color': shallowWater } },
+    {
+      id: 'depthBands',
+      type: 'fill',
+      source: 'depthBands',
+      layout: { 'fill-sort-key': ['get', 'minDepthM'] },
+      paint: {
+        'fill-color': ['interpolate', ['linear'], ['get', 'minDepthM'], ...stops],
+        'fill-antialias': false,
+      },
+    },
+  ];
+}
+
+function createBottomLayers(layers: MapLayers): LayerSpecification[] {
+  const { colorScheme } = layers;
+  const seabedColors = Object.fromEntries(
+    Object.entries(SEABED_CLASSES).map(([kind, { colors }]) => [kind, colors[colorScheme]]),
+  );
+  return [
+    {
+      id: 'seabed',
+      type: 'fill',
+      source: 'seabed',
+      layout: getVisibility(layers.isSeabedVisible),
+      paint: { 'fill-color': ['to-color', ['get', ['get', 'kind'], ['literal', seabedColors]]] },
+    },
+    {
+      id: 'dryingBanks',
+      type: 'fill',
+      source: 'dryingBanks',
+      layout: getVisibility(layers.areDryingBanksVisible),
+      paint: { 'fill-color': DRYING_BANK_CLASS.colors[colorScheme] },
+    },
+    {
+      id: 'estimatedAreas',
+      type: 'fill',
+      source: 'estimatedAreas',
+      paint: { 'fill-pattern': STIPPLE_IMAGE_ID, 'fill-antialias': false, 'fill-opacity': 0.4 },
+    },
+  ];
+}
+
+function createContourLayer(colorScheme: ColorScheme, isEstimated: boolean): LayerSpecification {
+  return {
+    id: isEstimated ? 'estimatedContours' : 'surveyedContours',
+    type: 'line',
+    source: 'contours',
+    filter: ['==', ['get', 'isEstimated'], isEstimated],
+    layout: { 'line-join': 'round' },
+    paint: {
+      'line-color': CONTOUR_COLORS[colorScheme],
+      'line-width': interpolateByZoom(8, 0.5, 11, 0.7, 14, 1.1),
+      'line-opacity': interpolateByZoom(8, 0.3, 11, 0.5, 14, 0.7),
+      ...(isEstimated && { 'line-dasharray': [5, 4] }),
+    },
+  };
+}
+
+function createLandLayers(colorScheme: ColorScheme): LayerSpecification[] {
+  const { land, shoreline, secondaryText } = PALETTES[colorScheme];
+  return [
+    {
+      id: FIRST_LAND_LAYER_ID,
+      type: 'fill',
+      source: 'land',
+      paint: { 'fill-color': land, 'fill-antialias': false },
+    },
+    {
+      id: 'shoreline',
+      type: 'line',
+      source: 'land',
+      layout: { 'line-join': 'round' },
+      paint: { 'line-color': shoreline, 'line-width': interpolateByZoom(8, 0.7, 12, 1, 15, 1.5) },
+    },
+    {
+      id: 'structures',
+      type: 'line',
+      source: 'structures',
+      minzoom: 11.5,
+      layout: { 'line-join': 'round' },
+      paint: {
+        'line-color': secondaryText,
+        'line-width': interpolateByZoom(11.5, 0.5, 13, 1.3, 15, 3),
+      },
+    },
+  ];
+}
+
+/** Returns the base map's layers from bottom to top. Each source is a key of `BaseMapData`. */
+export function createBaseLayers(layers: MapLayers): LayerSpecification[] {
+  return [
+    ...createDepthLayers(layers.colorScheme),
+    ...createBottomLayers(layers),
+    createContourLayer(layers.colorScheme, false),
+    createContourLayer(layers.colorScheme, true),
+    ...createLandLayers(layers.colorScheme),
+  ];
+}

@@ -1,0 +1,50 @@
+import {
+  CURRENT_SPEED_RAMP,
+  STORM_RISK_CLASSES,
+  WAVE_HEIGHT_RAMP,
+  WIND_AGAINST_CURRENT_CLASS,
+  WIND_SPEED_RAMP,
+  type ColorRamp,
+} from '@/map/protocol/legends';
+import { getStormRisk } from '@/prediction/weather/hazards';
+import type { ColorScheme } from '@/ui/palette';
+import { convertMpsToKnots } from '@/units/speed';
+
+import type { ColorScale } from './colorField';
+import { getRampMaximum, parseHexColor, sampleRamp } from './colorRamp';
+
+/** Leaves the contours faintly visible through a field. */
+const WEATHER_OPACITY = 0.8;
+const CURRENT_OPACITY = 0.9;
+
+/** With this maximum, 500 and 1500 J/kg fall exactly on entries of the colour table. */
+const MAX_CAPE_J_PER_KG = 2550;
+
+function createRampScale(ramp: ColorRamp, getOpacity: ColorScale['getOpacity']): ColorScale {
+  const getColor: ColorScale['getColor'] = (value) => sampleRamp(ramp, value);
+  return { maxValue: getRampMaximum(ramp), getColor, getOpacity };
+}
+
+/** Fades out towards slack water, so that the chart shows where little is running. */
+export const CURRENT_SCALE = createRampScale(
+  CURRENT_SPEED_RAMP,
+  (speedMps) => CURRENT_OPACITY * (1 - Math.exp(-((convertMpsToKnots(speedMps) / 0.6) ** 1.5))),
+);
+
+export const WIND_SCALE = createRampScale(WIND_SPEED_RAMP, () => WEATHER_OPACITY);
+
+export const WAVE_SCALE = createRampScale(WAVE_HEIGHT_RAMP, () => WEATHER_OPACITY);
+
+export function createStormScale(colorScheme: ColorScheme): ColorScale {
+  return {
+    maxValue: MAX_CAPE_J_PER_KG,
+    getColor: (capeJPerKg) =>
+      parseHexColor(STORM_RISK_CLASSES[getStormRisk(capeJPerKg)].colors[colorScheme]),
+    getOpacity: () => WEATHER_OPACITY,
+  };
+}
+
+export function createWindAgainstCurrentScale(colorScheme: ColorScheme): ColorScale {
+  const color = parseHexColor(WIND_AGAINST_CURRENT_CLASS.colors[colorScheme]);
+  return { maxValue: 1, getColor: () => color, getOpacity: () => 1, isHatched: true };
+}

@@ -1,0 +1,127 @@
+import type { MapLayers } from '@/map/protocol/messages';
+import { STORM_RISK_CLASSES } from '@/map/protocol/legends';
+import { DRY_DEPTH_M } from '@/prediction/drying';
+import { BOTH_BAYS_BOUNDS, RADIANS_PER_DEGREE } from '@/prediction/geometry';
+import { getGridPosition } from '@/prediction/gridSearch';
+import { getPredictionPoint } from '@/prediction/predictionPoint';
+import type { GridAxes } from '@/prediction/tidalModel';
+import type { FetchTable } from '@/prediction/waves/fetchTable';
+import { getConditions, type Conditions } from '@/prediction/weather/conditions';
+import { updateConditionsField, type ConditionsField } from '@/prediction/weather/conditionsField';
+import type { WeatherGrid } from '@/prediction/weather/weatherGrid';
+import { sampleWeather, type WeatherSample } from '@/prediction/weather/weatherSample';
+import { formatSpeedValue } from '@/units/speed';
+
+import { unprojectPoint } from '../geometry/mercator';
+import { WIND_ARROWS } from '../overlay/arrowStyles';
+import {
+  createColorField,
+  createNodeColorField,
+  type ColorField,
+  type ColorScale,
+} from './colorField';
+import {
+  createStormScale,
+  createWindAgainstCurrentScale,
+  WAVE_SCALE,
+  WIND_SCALE,
+} from './colorScales';
+import type { WaterLayer } from './waterLayer';
+
+export interface WeatherSources {
+  conditionsField: ConditionsField;
+  fetchTable: FetchTable;
+}
+
+/** An eighth of the forecast's 0.25° cell. */
+const SAMPLE_STEP_DEG = 1 / 32;
+const SAMPLE_MARGIN_DEG = 0.25;
+
+function createAxis(start: number, end: number): Float64Array {
+  const length = Math.ceil((end - start + 2 * SAMPLE_MARGIN_DEG) / SAMPLE_STEP_DEG) + 1;
+  const first = start - SAMPLE_MARGIN_DEG;
+  return Float64Array.from({ length }, (_, index) => first + index * SAMPLE_STEP_DEG);
+}
+
+/** Wind and CAPE vary slowly, so they are sampled on this grid and not at the current's nodes. */
+const SAMPLE_AXES: GridAxes = {
+  lons: createAxis(BOTH_BAYS_BOUNDS.west, BOTH_BAYS_BOUNDS.east),
+  lats: createAxis(BOTH_BAYS_BOUNDS.south, BOTH_BAYS_BOUNDS.north),
+};
+
+/** Returns null if the layer's quantity is unknown. */
+function formatConditions(conditions: Conditions, layers: MapLayers): string | null {
+  const { wind, gustMps, waves, stormRisk } = conditions;
+  if (layers.weatherLayer === 'waves') return waves && `${waves.heightM.toFixed(1)} m`;
+  if (layers.weatherLayer === 'storm') return stormRisk && STORM_RISK_CLASSES[stormRisk].label;
+  if (!wind) return null;
+  const gust = gustMps === null ? '?' : formatSpeedValue(gustMps, layers.speedUnit, 0);
+  return `${formatSpeedValue(wind.speedMps, layers.speedUnit, 0)} G${gust}`;
+}
+
+/** Updates the fields of `sources` to `timeMs`, and returns the weather layer of `layers`. */
+export function createWeatherLayer(
+  { conditionsField, fetchTable }: WeatherSources,
+  grid: WeatherGrid,
+  timeMs: number,
+  layers: MapLayers,
+): WaterLayer {
+  updateConditionsField(conditionsField, grid, timeMs);
+  const { currentField } = conditionsField;
+
+  function createSampledField(
+    scale: ColorScale,
+    getValue: (sample: WeatherSample | null) => number | null | undefined,
+  ): ColorField {
+    return createColorField(
+      SAMPLE_AXES,
+      scale,
+      (index) => getValue(sampleWeather(grid, getGridPosition(SAMPLE_AXES, index), timeMs)) ?? NaN,
+    );
+  }
+
+  function createValueFields(): ColorField[] {
+    if (layers.weatherLayer === 'wind') {
+      return [createSampledField(WIND_SCALE, (sample) => sample?.wind?.speedMps)];
+    }
+    if (layers.weatherLayer === 'storm') {
+      const scale = createStormScale(layers.colorScheme);
+      return [createSampledField(scale, (sample) => sample?.capeJPerKg)];
+    }
+    return currentField.bays.map((bay, bayIndex) => {
+      const { waveHeightsM } = conditionsField.bays[bayIndex];
+      return createNodeColorField(bay.grid, WAVE_SCALE, (node) =>
+        bay.waterDepthsM[node] <= DRY_DEPTH_M ? null : waveHeightsM[node],
+      );
+    });
+  }
+
+  const flagScale = createWindAgainstCurrentScale(layers.colorScheme);
+  const flagFields = currentField.bays.flatMap((bay, bayIndex) => {
+    const flags = conditionsField.bays[bayIndex].windAgainstCurrentFlags;
+    return flags.includes(1)
+      ? createNodeColorField(bay.grid, flagScale, (node) => flags[node])
+      : [];
+  });
+
+  return {
+    colorFields: [...createValueFields(), ...flagFields],
+    getVelocity(world) {
+      const wind = sampleWeather(grid, unprojectPoint(world), timeMs)?.wind;
+      if (!wind) return null;
+      const fromRad = wind.fromDeg * RADIANS_PER_DEGREE;
+      return {
+        eastMps: -wind.speedMps * Math.sin(fromRad),
+        northMps: -wind.speedMps * Math.cos(fromRad),
+      };
+    },
+    vectorStyle: layers.weatherLayer === 'storm' ? 'none' : WIND_ARROWS,
+    formatValue(position) {
+      const point = getPredictionPoint(currentField.model, position);
+      if (!point) return null;
+      const conditions = getConditions(point, fetchTable, grid, timeMs);
+      return (conditions && formatConditions(conditions, layers)) ?? 'unknown';
+    },
+    hasReadouts: true,
+  };
+}

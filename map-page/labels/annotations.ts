@@ -1,0 +1,109 @@
+import type { ScreenRectangle } from '@/map/protocol/messages';
+import type { Position } from '@/prediction/geometry';
+import { memoiseRecent } from '@/prediction/memoise';
+import { PALETTES } from '@/ui/palette';
+
+import type { BaseMapData } from '../base/baseMapData';
+import type { WaterLayer } from '../field/waterLayer';
+import type { LandTest } from '../geometry/landMask';
+import { convertToScreen, projectPosition, type Point, type View } from '../geometry/mercator';
+import { createCenteredRectangle, doRectanglesOverlap } from '../geometry/rectangles';
+import { getUncoveredArea } from '../geometry/uncoveredArea';
+import { drawSpotDots, drawTappedPoint, drawTrack, drawUserPosition } from '../overlay/drawMarkers';
+import { createOverlayContext, resetOverlay } from '../overlay/overlayCanvas';
+import type { PageState } from '../pageState';
+import { createContourLabelSource } from './contourLabels';
+import { createLabelRenderer } from './labelElements';
+import { placeLabels, type PlacedLabel } from './labelLayout';
+import { createLabelMeasurer } from './labelStyles';
+import { listPlaceNameCandidates } from './placeNameLabels';
+import { listReadoutCandidates } from './readoutLabels';
+import { DOT_RADIUS_PX, selectSpotDots, type SpotDot } from './spotDots';
+import { createPillCandidate, findTargetId } from './spotLabels';
+
+/** The track, markers, dots and labels above the water layer. */
+export interface Annotations {
+  draw(state: PageState, view: View, waterLayer: WaterLayer): void;
+  /** Hit-tests what was drawn last. */
+  findTargetId(screen: Point): string | null;
+}
+
+/** Bounds a frame's cost with thousands of spots. The remaining dots have no pill. */
+const MAX_PILL_COUNT = 30;
+const EDGE_MARGIN_PX = 4;
+const MARKER_SIZE_PX = 20;
+const PIN_HEIGHT_PX = 48;
+
+function getDotFrame({ screen }: SpotDot): ScreenRectangle {
+  return createCenteredRectangle(screen, 2 * DOT_RADIUS_PX, 2 * DOT_RADIUS_PX);
+}
+
+function listMarkerFrames(state: PageState, view: View): ScreenRectangle[] {
+  const getScreen = (position: Position): Point => convertToScreen(view, projectPosition(position));
+  const frames = [state.tappedPoint, state.userPosition]
+    .filter((position) => position !== null)
+    .map((position) =>
+      createCenteredRectangle(getScreen(position), MARKER_SIZE_PX, MARKER_SIZE_PX),
+    );
+  if (state.draftPin) {
+    const { x, y } = getScreen(state.draftPin);
+    frames.push(createCenteredRectangle({ x, y: y - PIN_HEIGHT_PX / 2 }, 32, PIN_HEIGHT_PX));
+  }
+  return frames;
+}
+
+export function createAnnotations(
+  parent: HTMLElement,
+  baseMap: BaseMapData,
+  isOnLand: LandTest,
+): Annotations {
+  const context = createOverlayContext(parent);
+  const renderLabels = createLabelRenderer(parent);
+  const listContourCandidates = createContourLabelSource(baseMap.contours, isOnLand);
+  const getMeasurer = memoiseRecent(1, createLabelMeasurer);
+  let dots: SpotDot[] = [];
+  let labels: PlacedLabel[] = [];
+
+  function updateLayout(state: PageState, view: View, waterLayer: WaterLayer): void {
+    const measureLabel = getMeasurer(state.layers.fontScale);
+    const allDots = selectSpotDots(state.spots, state.selectedId, view);
+    const labelledDots = allDots.slice(0, MAX_PILL_COUNT);
+    const candidates = [
+      ...labelledDots.map((dot) =>
+        createPillCandidate(dot, waterLayer.formatValue(dot.spot) ?? undefined, measureLabel),
+      ),
+      ...listPlaceNameCandidates(baseMap.places, view, measureLabel),
+      ...listReadoutCandidates(waterLayer, view, isOnLand, measureLabel),
+      // Depths among wave heights or wind speeds would be misread.
+      ...(waterLayer.hasReadouts ? [] : listContourCandidates(view, measureLabel)),
+    ];
+    const obstacles = [
+      ...state.viewport.controlFrames,
+      ...listMarkerFrames(state, view),
+      ...labelledDots.map(getDotFrame),
+    ];
+    const area = getUncoveredArea(view, state.viewport);
+    const labelArea = { ...area, x: EDGE_MARGIN_PX, width: area.width - 2 * EDGE_MARGIN_PX };
+    labels = placeLabels(candidates, labelArea, obstacles, labels);
+    dots = allDots.filter(
+      (dot) => !labels.some(({ frame }) => doRectanglesOverlap(getDotFrame(dot), frame)),
+    );
+  }
+
+  return {
+    draw(state, view, waterLayer) {
+      updateLayout(state, view, waterLayer);
+      const palette = PALETTES[state.layers.colorScheme];
+      resetOverlay(context, view);
+      drawTrack(context, view, state.trackSegments, palette);
+      drawSpotDots(context, dots, palette);
+      if (state.userPosition) drawUserPosition(context, view, state.userPosition, palette);
+      if (state.tappedPoint) {
+        const screen = convertToScreen(view, projectPosition(state.tappedPoint));
+        drawTappedPoint(context, screen, palette);
+      }
+      renderLabels(labels, state.layers.fontScale);
+    },
+    findTargetId: (screen) => findTargetId(screen, dots, labels),
+  };
+}

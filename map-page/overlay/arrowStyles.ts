@@ -1,0 +1,72 @@
+import { CURRENT_SPEED_RAMP } from '@/map/protocol/legends';
+import type { ColorScheme } from '@/ui/palette';
+import { convertMpsToKnots } from '@/units/speed';
+
+import { mixColors, sampleRamp, type Rgb } from '../field/colorRamp';
+import { clamp } from '../geometry/clamp';
+import type { Arrow, ArrowGeometry } from './arrowLayout';
+
+export interface ArrowStyle extends ArrowGeometry {
+  getFillColor(speedMps: number, colorScheme: ColorScheme): string;
+  getOutlineColor?(speedMps: number, colorScheme: ColorScheme): string;
+}
+
+const INK_COLORS: Record<ColorScheme, Rgb> = { light: [16, 38, 58], dark: [255, 255, 255] };
+
+function formatColor(color: Rgb, opacity: number): string {
+  return `rgb(${color.join(' ')} / ${opacity.toFixed(2)})`;
+}
+
+function getSpeedOpacity(speedMps: number): number {
+  return clamp(0.5 + convertMpsToKnots(speedMps), 0, 1);
+}
+
+/** The arrows mode: length and colour both show the speed. */
+export const CURRENT_ARROWS: ArrowStyle = {
+  spacingPx: 22,
+  minSpeedMps: 0.025,
+  getLengthPx: (speedMps) => Math.min(5 + 12.5 * Math.sqrt(speedMps), 23),
+  getFillColor: (speedMps) =>
+    formatColor(sampleRamp(CURRENT_SPEED_RAMP, speedMps), getSpeedOpacity(speedMps)),
+  // A darker edge keeps yellow legible on pale water, and a lighter one purple on dark water.
+  getOutlineColor: (speedMps, colorScheme) =>
+    formatColor(
+      mixColors(sampleRamp(CURRENT_SPEED_RAMP, speedMps), INK_COLORS[colorScheme], 0.38),
+      clamp(convertMpsToKnots(speedMps), 0, 1),
+    ),
+};
+
+/** Sparse arrows that add the direction to the colour mode. */
+export const DIRECTION_ARROWS: ArrowStyle = {
+  spacingPx: 32,
+  minSpeedMps: CURRENT_ARROWS.minSpeedMps,
+  getLengthPx: (speedMps) => Math.min(6 + 7 * Math.sqrt(speedMps), 15),
+  getFillColor: (speedMps, colorScheme) =>
+    formatColor(INK_COLORS[colorScheme], 0.7 * getSpeedOpacity(speedMps)),
+};
+
+export const WIND_ARROWS: ArrowStyle = {
+  spacingPx: 40,
+  minSpeedMps: 0.5,
+  getLengthPx: (speedMps) => Math.min(10 + 1.2 * speedMps, 28),
+  getFillColor: (_speedMps, colorScheme) => formatColor(INK_COLORS[colorScheme], 0.75),
+};
+
+export function drawArrows(
+  context: CanvasRenderingContext2D,
+  arrows: Arrow[],
+  style: ArrowStyle,
+  colorScheme: ColorScheme,
+): void {
+  context.lineWidth = 0.7;
+  for (const { outline, speedMps } of arrows) {
+    context.beginPath();
+    for (const { x, y } of outline) context.lineTo(x, y);
+    context.closePath();
+    context.fillStyle = style.getFillColor(speedMps, colorScheme);
+    context.fill();
+    if (!style.getOutlineColor) continue;
+    context.strokeStyle = style.getOutlineColor(speedMps, colorScheme);
+    context.stroke();
+  }
+}

@@ -1,0 +1,119 @@
+import type { MapUserPosition } from '@/map/protocol/messages';
+import { applyOpacity, type Palette } from '@/ui/palette';
+
+import {
+  convertMetresToPixels,
+  convertToScreen,
+  projectPosition,
+  type Point,
+  type View,
+} from '../geometry/mercator';
+import { DOT_RADIUS_PX, type SpotDot } from '../labels/spotDots';
+
+/** Track points closer together than this on the screen are not drawn. */
+const MIN_TRACK_STEP_PX = 2;
+
+function drawCircle(
+  context: CanvasRenderingContext2D,
+  { x, y }: Point,
+  radiusPx: number,
+  color: string,
+): void {
+  context.beginPath();
+  context.arc(x, y, radiusPx, 0, 2 * Math.PI);
+  context.fillStyle = color;
+  context.fill();
+}
+
+/** Sites are round and the user's spots are diamonds, so shape tells them apart as well as colour. */
+export function drawSpotDots(
+  context: CanvasRenderingContext2D,
+  dots: SpotDot[],
+  palette: Palette,
+): void {
+  for (const { spot, screen, isSelected } of dots) {
+    if (isSelected) drawCircle(context, screen, 15, applyOpacity(palette.accent, 0.35));
+    if (spot.kind === 'site') {
+      drawCircle(context, screen, DOT_RADIUS_PX, palette.card);
+      drawCircle(context, screen, DOT_RADIUS_PX - 2, isSelected ? palette.accent : palette.text);
+      continue;
+    }
+    const radiusPx = DOT_RADIUS_PX + 0.5;
+    context.beginPath();
+    context.moveTo(screen.x, screen.y - radiusPx);
+    context.lineTo(screen.x + radiusPx, screen.y);
+    context.lineTo(screen.x, screen.y + radiusPx);
+    context.lineTo(screen.x - radiusPx, screen.y);
+    context.closePath();
+    context.fillStyle = palette.accent;
+    context.fill();
+    context.lineWidth = 2;
+    context.strokeStyle = palette.card;
+    context.stroke();
+  }
+}
+
+export function drawTappedPoint(
+  context: CanvasRenderingContext2D,
+  screen: Point,
+  palette: Palette,
+): void {
+  context.beginPath();
+  context.arc(screen.x, screen.y, 10, 0, 2 * Math.PI);
+  strokeWithCasing(context, 2, palette.text, palette.card);
+  drawCircle(context, screen, 3.5, palette.card);
+  drawCircle(context, screen, 2, palette.text);
+}
+
+export function drawUserPosition(
+  context: CanvasRenderingContext2D,
+  view: View,
+  position: MapUserPosition,
+  palette: Palette,
+): void {
+  const screen = convertToScreen(view, projectPosition(position));
+  const accuracyPx = convertMetresToPixels(view, position.accuracyM ?? 0, position.lat);
+  drawCircle(context, screen, Math.max(accuracyPx, 17), applyOpacity(palette.accent, 0.2));
+  drawCircle(context, screen, 10, '#00000026');
+  drawCircle(context, screen, 9, '#FFFFFF');
+  drawCircle(context, screen, 6.5, palette.flood);
+}
+
+/** Draws `segments`, which are in world coordinates. */
+export function drawTrack(
+  context: CanvasRenderingContext2D,
+  view: View,
+  segments: Point[][],
+  palette: Palette,
+): void {
+  const minStep = MIN_TRACK_STEP_PX / view.scale;
+  context.beginPath();
+  for (const segment of segments) {
+    let previous = segment[0];
+    if (!previous) continue;
+    const start = convertToScreen(view, previous);
+    context.moveTo(start.x, start.y);
+    for (const point of segment) {
+      const step = Math.abs(point.x - previous.x) + Math.abs(point.y - previous.y);
+      if (step < minStep && point !== segment[segment.length - 1]) continue;
+      const { x, y } = convertToScreen(view, point);
+      context.lineTo(x, y);
+      previous = point;
+    }
+  }
+  strokeWithCasing(context, 3.5, palette.track, palette.card);
+}
+
+function strokeWithCasing(
+  context: CanvasRenderingContext2D,
+  widthPx: number,
+  color: string,
+  casingColor: string,
+): void {
+  context.lineWidth = widthPx + 3;
+  context.strokeStyle = casingColor;
+  context.stroke();
+  context.lineWidth = widthPx;
+  context.strokeStyle = color;
+  context.stroke();
+}

@@ -1,0 +1,47 @@
+import { SECOND_MS } from '@/time/durations';
+
+import type { VectorField } from '../field/vectorField';
+import type { WaterLayer } from '../field/waterLayer';
+import type { LandTest } from '../geometry/landMask';
+import type { View } from '../geometry/mercator';
+import type { PageState } from '../pageState';
+import { layOutArrows } from './arrowLayout';
+import { drawArrows } from './arrowStyles';
+import { drawStreaks } from './drawStreaks';
+import { advanceFlow, type Flow } from './flowParticles';
+import { createOverlayContext, resetOverlay } from './overlayCanvas';
+
+export type VectorRenderer = (state: PageState, view: View, waterLayer: WaterLayer) => void;
+
+/** After a longer pause the flow resumes where it stopped. */
+const MAX_STEP_MS = 50;
+
+export function isFlowAnimated(state: PageState, waterLayer: WaterLayer): boolean {
+  return waterLayer.vectorStyle === 'flow' && state.isActive && !state.layers.isMotionReduced;
+}
+
+/** Creates a canvas in `parent`, and returns the function that draws arrows or flow on it. */
+export function createVectorRenderer(parent: HTMLElement, isOnLand: LandTest): VectorRenderer {
+  const context = createOverlayContext(parent);
+  const flow: Flow = { particles: [], view: null };
+  let previousTimeMs = 0;
+
+  return (state, view, waterLayer) => {
+    const { vectorStyle } = waterLayer;
+    const { colorScheme } = state.layers;
+    const getVelocity: VectorField = (world) =>
+      isOnLand(world) ? null : waterLayer.getVelocity(world);
+
+    resetOverlay(context, view);
+    if (vectorStyle === 'flow') {
+      const timeMs = performance.now();
+      const stepMs = Math.min(timeMs - previousTimeMs, MAX_STEP_MS);
+      previousTimeMs = timeMs;
+      const elapsedS = isFlowAnimated(state, waterLayer) ? stepMs / SECOND_MS : 0;
+      drawStreaks(context, advanceFlow(flow, view, getVelocity, elapsedS), colorScheme);
+    } else if (vectorStyle !== 'none') {
+      const arrows = layOutArrows(view, getVelocity, isOnLand, vectorStyle);
+      drawArrows(context, arrows, vectorStyle, colorScheme);
+    }
+  };
+}

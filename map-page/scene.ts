@@ -1,0 +1,88 @@
+import type { Map as MapLibreMap } from 'maplibre-gl';
+
+import { UNKNOWN_WEATHER_CLASS } from '@/map/protocol/legends';
+
+import { FIRST_LAND_LAYER_ID } from './base/baseLayers';
+import { getView } from './camera/mapCamera';
+import type { EmbeddedData } from './embeddedData';
+import { createColorFieldLayer, type ColorFieldFrame } from './field/colorFieldLayer';
+import { parseHexColor } from './field/colorRamp';
+import { EMPTY_WATER_LAYER } from './field/waterLayer';
+import { createWaterLayerSource } from './field/waterLayerSource';
+import type { LandTest } from './geometry/landMask';
+import { createAnnotations, type Annotations } from './labels/annotations';
+import { createVectorRenderer, isFlowAnimated } from './overlay/vectorOverlay';
+import type { PageState } from './pageState';
+
+export interface Scene {
+  /** Redraws from the state in the next frame. Several calls before that frame draw once. */
+  requestDraw(): void;
+  findTargetId: Annotations['findTargetId'];
+}
+
+/**
+ * Draws everything that changes with the state. Colour fields are a layer of the map. The overlays
+ * are redrawn in each of the map's own frames, so they cannot lag behind a pan.
+ */
+export function createScene(
+  map: MapLibreMap,
+  data: EmbeddedData,
+  isOnLand: LandTest,
+  state: PageState,
+): Scene {
+  const getWaterLayer = createWaterLayerSource(data);
+  const drawVectors = createVectorRenderer(map.getCanvasContainer(), isOnLand);
+  const annotations = createAnnotations(map.getCanvasContainer(), data.baseMap, isOnLand);
+  let renderedLayer = EMPTY_WATER_LAYER;
+  let isStale = false;
+  let isFrameRequested = false;
+
+  function getColorFieldFrame(): ColorFieldFrame {
+    renderedLayer = getWaterLayer(state);
+    const unknownColor = parseHexColor(UNKNOWN_WEATHER_CLASS.colors[state.layers.colorScheme]);
+    return { view: getView(map), fields: renderedLayer.colorFields, unknownColor };
+  }
+
+  function drawOverlays(): void {
+    const [view, waterLayer] = [getView(map), getWaterLayer(state)];
+    isStale = false;
+    drawVectors(state, view, waterLayer);
+    annotations.draw(state, view, waterLayer);
+    if (isFlowAnimated(state, waterLayer)) requestFrame();
+  }
+
+  function drawFrame(): void {
+    isFrameRequested = false;
+    const waterLayer = getWaterLayer(state);
+    const haveColorsChanged =
+      waterLayer !== renderedLayer &&
+      waterLayer.colorFields.length + renderedLayer.colorFields.length > 0;
+
+    if (haveColorsChanged) map.redraw();
+    else if (isStale) drawOverlays();
+    else if (isFlowAnimated(state, waterLayer)) {
+      // While the camera moves, the map's own frames advance the flow.
+      if (!map.isMoving()) drawVectors(state, getView(map), waterLayer);
+      requestFrame();
+    }
+  }
+
+  function requestFrame(): void {
+    if (!isFrameRequested) requestAnimationFrame(drawFrame);
+    isFrameRequested = true;
+  }
+
+  // MapLibre loads the style again, without custom layers, after a lost WebGL context.
+  map.on('style.load', () => {
+    map.addLayer(createColorFieldLayer(getColorFieldFrame), FIRST_LAND_LAYER_ID);
+  });
+  map.on('render', drawOverlays);
+
+  return {
+    requestDraw() {
+      isStale = true;
+      requestFrame();
+    },
+    findTargetId: annotations.findTargetId,
+  };
+}
