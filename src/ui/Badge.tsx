@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { applyOpacity, type ColorRole } from './palette';
+import { RADII, usePalette } from './theme';
+
+interface BadgeProps {
+  label: string;
+  color?: ColorRole;
+  icon?: IconName;
+}
+
+export function Badge({ label, color = 'secondaryText', icon }: BadgeProps): ReactElement {
+  const backgroundColor = applyOpacity(usePalette()[color], 0.1);
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      {icon && <Icon name={icon} size={13} color={color} />}
+      <AppText variant="caption" color={color} isBold style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: RADII.control,
+  },
+  label: { flexShrink: 1 },
+});
