@@ -1,5 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { storageFaultStore } from '@/storage/storageFaultStore';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  storageFaultStore.messages = [];
+});

@@ -1,0 +1,38 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/adapters/createDeviceServices';
+import { resolveDataFileUri } from '@/adapters/dataAssets';
+import type { Services } from '@/services/services';
+
+import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { browserSheetHost } from './standIns/browserSheetHost';
+import { browserSystemUi } from './standIns/browserSystemUi';
+import { IframeMapHost } from './standIns/IframeMapHost';
+import { offsetClock } from './standIns/offsetClock';
+import { simulatedBilling } from './standIns/simulatedBilling';
+
+/** A development build has no store and no forecast host, on a phone as in the browser. */
+const HOSTED_STAND_INS = {
+  clock: offsetClock,
+  billing: simulatedBilling,
+} satisfies Partial<Services>;
+
+function createBrowserServices(): Services {
+  return {
+    ...HOSTED_STAND_INS,
+    systemUi: browserSystemUi,
+    sheetHost: browserSheetHost,
+    readDataFile: async (fileName) => {
+      const response = await fetch(await resolveDataFileUri(fileName));
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    MapHost: IframeMapHost,
+    DatePicker: BrowserDatePicker,
+  };
+}
+
+export function createDevServices(): Services {
+  return Platform.OS === 'web'
+    ? createBrowserServices()
+    : { ...createDeviceServices(), ...HOSTED_STAND_INS };
+}

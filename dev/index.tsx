@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { subscribeKey } from 'valtio/utils';
+
+import { verifyEntitlement } from '@/billing/entitlementStore';
+import { createApp } from '@/createApp';
+
+import { applyLaunchSettings } from './applyLaunchSettings';
+import { createDevServices } from './createDevServices';
+import { devOptions, launchParameters } from './devOptions';
+import { DevPanel } from './panel/DevPanel';
+import { BrowserDialog } from './standIns/browserSystemUi';
+
+const services = createDevServices();
+const App = createApp(services);
+
+// Storage operations run in order, so this write precedes the app's first read.
+void applyLaunchSettings();
+subscribeKey(devOptions, 'tier', () => void verifyEntitlement(services));
+
+function DevApp(): ReactElement {
+  return (
+    <>
+      <App />
+      <BrowserDialog />
+      {launchParameters.get('panel') !== 'hidden' && <DevPanel />}
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

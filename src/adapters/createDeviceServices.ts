@@ -1,0 +1,22 @@
+import { File } from 'expo-file-system';
+
+import type { Services } from '@/services/services';
+
+import { resolveDataFileUri } from './dataAssets';
+import { freeBilling } from './freeBilling';
+import { NativeDatePicker } from './NativeDatePicker';
+import { nativeSheetHost } from './nativeSheetHost';
+import { nativeSystemUi } from './nativeSystemUi';
+import { WebViewMapHost } from './WebViewMapHost';
+
+export function createDeviceServices(): Services {
+  return {
+    clock: { getTimeMs: Date.now },
+    billing: freeBilling,
+    systemUi: nativeSystemUi,
+    sheetHost: nativeSheetHost,
+    readDataFile: async (fileName) => new File(await resolveDataFileUri(fileName)).bytes(),
+    MapHost: WebViewMapHost,
+    DatePicker: NativeDatePicker,
+  };
+}

@@ -1,0 +1,17 @@
+import { entitlementRecord } from '@/billing/entitlementStore';
+import type { Services } from '@/services/services';
+import { loadTidalModel } from '@/services/tidalModelStore';
+import { settingsRecord } from '@/settings/settingsStore';
+import { followRecord } from '@/spots/followStore';
+import { spotsRecord } from '@/spots/spotStore';
+
+/** Reads everything that the first screen needs. Rejects only when bundled data is unreadable. */
+export async function loadAppState(services: Services): Promise<void> {
+  await Promise.all([
+    loadTidalModel(services),
+    settingsRecord.load(),
+    entitlementRecord.load(),
+    spotsRecord.load(),
+    followRecord.load(),
+  ]);
+}
