@@ -1,0 +1,115 @@
+import type { SlackConfidence } from '@/prediction/confidence';
+import type { Current, Stream } from '@/prediction/current';
+import type { Slack, SlackType } from '@/prediction/slacks';
+import { containsTime, type SlackWindow } from '@/prediction/slackWindows';
+import { MINUTE_MS } from '@/time/durations';
+import { formatDuration, formatTimeRange, formatTimeWithDay } from '@/time/formatTime';
+import { getCalendarDate } from '@/time/melbourneTime';
+import { formatCompassName } from '@/units/direction';
+import { formatSpeed, type SpeedUnit } from '@/units/speed';
+
+import { getWindowDurationMs, roundWindow, type WindowEdges } from './roundWindow';
+
+export const NO_SLACK_MESSAGE = 'No slack in the next 48 h';
+
+const DRY_BANK_MESSAGE = 'Dry at this tide';
+const STREAM_VERBS: Record<Stream, string> = { flood: 'Flooding', ebb: 'Ebbing' };
+const SLACK_TYPE_NAMES: Record<SlackType, string> = {
+  floodToEbb: 'High → low · ebb begins',
+  ebbToFlood: 'Low → high · flood begins',
+  lull: 'Lull · eases, does not turn',
+};
+
+export function formatSlackType(type: SlackType): string {
+  return SLACK_TYPE_NAMES[type];
+}
+
+/**
+ * "6:01 – 6:24 pm". An edge on another day than `slackTimeMs` names its day. Without `slackTimeMs`,
+ * the window's first edge sets the day.
+ */
+export function formatWindowRange(window: WindowEdges, slackTimeMs?: number): string {
+  const { startTimeMs, endTimeMs } = roundWindow(window);
+  const firstEdgeMs = startTimeMs ?? endTimeMs;
+  if (firstEdgeMs === null) return 'Under your limit all day';
+
+  const referenceMs = slackTimeMs ?? firstEdgeMs;
+  const firstEdgeText = formatTimeWithDay(firstEdgeMs, referenceMs);
+  if (startTimeMs === null) return `Until ${firstEdgeText}`;
+  if (endTimeMs === null) return `From ${firstEdgeText}`;
+
+  const date = getCalendarDate(referenceMs);
+  return getCalendarDate(startTimeMs) === date && getCalendarDate(endTimeMs) === date
+    ? formatTimeRange(startTimeMs, endTimeMs)
+    : `${firstEdgeText} – ${formatTimeWithDay(endTimeMs, referenceMs)}`;
+}
+
+/** "Window 6:01 – 6:24 pm", "Slow period 5:42 – 6:27 pm", or why the slack has no such range. */
+export function formatSlackWindow({ window, timeMs }: Slack): string {
+  if (!window) return 'No window · stays over your limit';
+  const range = formatWindowRange(window, timeMs);
+  if (window.startTimeMs === null && window.endTimeMs === null) return range;
+  const name = window.isSlowPeriod ? 'Slow period' : 'Window';
+  return `${name} ${range.replace(/^(From|Until)/, (word) => word.toLowerCase())}`;
+}
+
+/** "23 min", "Over 12 h" or "Under 1 min". */
+export function formatWindowDuration(window: WindowEdges): string {
+  const durationMs = getWindowDurationMs(window);
+  if (durationMs === Infinity) return 'Over 12 h';
+  return durationMs < MINUTE_MS ? 'Under 1 min' : formatDuration(durationMs);
+}
+
+/** "Window open · 12 min left", for a window that holds `nowMs`. */
+export function formatOpenWindow(window: SlackWindow, nowMs: number): string {
+  const { endTimeMs } = roundWindow(window);
+  if (endTimeMs === null) return 'Window open';
+  const remainingMs = endTimeMs - nowMs;
+  return remainingMs < MINUTE_MS
+    ? 'Window closing'
+    : `Window open · ${formatDuration(remainingMs)} left`;
+}
+
+/** "in 2 h 37 min", or the time left once the slack's own window is open and has an end. */
+export function formatCountdown({ timeMs, window }: Slack, nowMs: number): string {
+  if (window && window.endTimeMs !== null && containsTime(window, nowMs)) {
+    return formatOpenWindow(window, nowMs);
+  }
+  if (Math.abs(timeMs - nowMs) < MINUTE_MS) return 'now';
+  return timeMs > nowMs
+    ? `in ${formatDuration(timeMs - nowMs)}`
+    : `${formatDuration(nowMs - timeMs)} ago`;
+}
+
+/** "±30 min" or "±1 h 15 min". */
+export function formatUncertainty({ uncertaintyMin }: SlackConfidence): string {
+  return `±${formatDuration(uncertaintyMin * MINUTE_MS)}`;
+}
+
+export function formatConfidence(confidence: SlackConfidence): string {
+  const duration = formatDuration(confidence.uncertaintyMin * MINUTE_MS);
+  return confidence.isCheckedAgainstTable
+    ? `Usually within ${duration} of the official table`
+    : `Modelled, not measured · may be ${duration} out`;
+}
+
+/** "Ebbing west, easing" */
+export function formatStream({ isDry, stream, directionDeg, trend }: Current): string {
+  if (isDry) return DRY_BANK_MESSAGE;
+  return `${STREAM_VERBS[stream]} ${formatCompassName(directionDeg)}, ${trend}`;
+}
+
+/** "Ebbing 4.1 kn" */
+export function formatStreamSpeed({ isDry, stream, speedMps }: Current, unit: SpeedUnit): string {
+  return isDry ? DRY_BANK_MESSAGE : `${STREAM_VERBS[stream]} ${formatSpeed(speedMps, unit)}`;
+}
+
+/** Replaces the symbols that a screen reader would skip or spell out. */
+export function formatForSpeech(text: string): string {
+  return text
+    .replace(/ [→–] /g, ' to ')
+    .replace(/ · /g, ', ')
+    .replace(/±/g, 'plus or minus ')
+    .replace(/(\d) kn\b/g, '$1 knots')
+    .replace(/(\d) m\/s/g, '$1 metres per second');
+}
