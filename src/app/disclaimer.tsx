@@ -1,0 +1,1 @@
+export { DisclaimerSheet as default } from '@/settings/components/DisclaimerSheet';
