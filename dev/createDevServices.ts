@@ -5,10 +5,13 @@ import { resolveDataFileUri } from '@/adapters/dataAssets';
 import type { Services } from '@/services/services';
 
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { browserFileSharer } from './standIns/browserFileSharer';
+import { browserFileStore } from './standIns/browserFileStore';
 import { browserSheetHost } from './standIns/browserSheetHost';
 import { browserSystemUi } from './standIns/browserSystemUi';
 import { IframeMapHost } from './standIns/IframeMapHost';
 import { offsetClock } from './standIns/offsetClock';
+import { replayedLocationSource } from './standIns/replayedLocationSource';
 import { simulatedBilling } from './standIns/simulatedBilling';
 
 /** A development build has no store and no forecast host, on a phone as in the browser. */
@@ -20,6 +23,9 @@ const HOSTED_STAND_INS = {
 function createBrowserServices(): Services {
   return {
     ...HOSTED_STAND_INS,
+    locationSource: replayedLocationSource,
+    fileStore: browserFileStore,
+    fileSharer: browserFileSharer,
     systemUi: browserSystemUi,
     sheetHost: browserSheetHost,
     readDataFile: async (fileName) => {

@@ -6,7 +6,7 @@ export const DEV_OPTION_CHOICES = {
   billing: ['ok', 'cancel', 'offline', 'unavailable'],
   weather: ['ok', 'slow', 'fail', 'empty', 'stale'],
   notifications: ['granted', 'denied'],
-  location: ['granted', 'denied'],
+  location: ['granted', 'denied', 'foreground'],
 } as const;
 
 export type DevOptionName = keyof typeof DEV_OPTION_CHOICES;

@@ -5,6 +5,9 @@ import type { Services } from '@/services/services';
 import { resolveDataFileUri } from './dataAssets';
 import { freeBilling } from './freeBilling';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativeFileSharer } from './nativeFileSharer';
+import { nativeFileStore } from './nativeFileStore';
+import { createNativeLocationSource } from './nativeLocationSource';
 import { nativeSheetHost } from './nativeSheetHost';
 import { nativeSystemUi } from './nativeSystemUi';
 import { WebViewMapHost } from './WebViewMapHost';
@@ -13,6 +16,9 @@ export function createDeviceServices(): Services {
   return {
     clock: { getTimeMs: Date.now },
     billing: freeBilling,
+    locationSource: createNativeLocationSource(),
+    fileStore: nativeFileStore,
+    fileSharer: nativeFileSharer,
     systemUi: nativeSystemUi,
     sheetHost: nativeSheetHost,
     readDataFile: async (fileName) => new File(await resolveDataFileUri(fileName)).bytes(),

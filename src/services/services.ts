@@ -2,6 +2,9 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { Billing } from './billing';
 import type { DatePickerProps } from './datePicker';
+import type { FileSharer } from './fileSharer';
+import type { FileStore } from './fileStore';
+import type { LocationSource } from './locationSource';
 import type { MapHostProps } from './mapHost';
 import type { SheetHost } from './sheetHost';
 import type { SystemUi } from './systemUi';
@@ -16,6 +19,9 @@ export type DataFileName = 'currents.bin';
 export interface Services {
   clock: Clock;
   billing: Billing;
+  locationSource: LocationSource;
+  fileStore: FileStore;
+  fileSharer: FileSharer;
   systemUi: SystemUi;
   sheetHost: SheetHost;
   readDataFile(fileName: DataFileName): Promise<Uint8Array>;

@@ -7,6 +7,9 @@ import { nativeSheetHost } from '@/adapters/nativeSheetHost';
 import type { Tier } from '@/services/billing';
 import type { MapHostProps } from '@/services/mapHost';
 
+import { createFakeFileSharer, createFakeFileStore } from './fakeFileServices';
+import { createFakeLocationSource } from './fakeLocationSource';
+
 /** Saturday 9 January 2027, 3:35 pm in Melbourne. */
 export const TEST_NOW_MS = Date.parse('2027-01-09T04:35:00Z');
 
@@ -46,6 +49,9 @@ export function createTestServices({ tier = 'free' as Tier, nowMs = TEST_NOW_MS 
       restorePurchases: jest.fn(async () => ({ tier, expiresAtMs: null })),
       getEntitlement: jest.fn(async () => ({ tier, expiresAtMs: null })),
     },
+    locationSource: createFakeLocationSource(clock),
+    fileStore: createFakeFileStore(),
+    fileSharer: createFakeFileSharer(),
     systemUi: {
       requestConfirmation: jest.fn(async () => true),
       openSettings: jest.fn(async () => {}),
