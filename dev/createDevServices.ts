@@ -13,11 +13,13 @@ import { IframeMapHost } from './standIns/IframeMapHost';
 import { offsetClock } from './standIns/offsetClock';
 import { replayedLocationSource } from './standIns/replayedLocationSource';
 import { simulatedBilling } from './standIns/simulatedBilling';
+import { simulatedWeather } from './standIns/simulatedWeather';
 
 /** A development build has no store and no forecast host, on a phone as in the browser. */
 const HOSTED_STAND_INS = {
   clock: offsetClock,
   billing: simulatedBilling,
+  weatherSource: simulatedWeather,
 } satisfies Partial<Services>;
 
 function createBrowserServices(): Services {

@@ -6,6 +6,7 @@ import { subscribeKey } from 'valtio/utils';
 
 import { verifyEntitlement } from '@/billing/entitlementStore';
 import { createApp } from '@/createApp';
+import { refreshForecast } from '@/weather/forecastStore';
 
 import { applyLaunchSettings } from './applyLaunchSettings';
 import { createDevServices } from './createDevServices';
@@ -19,6 +20,7 @@ const App = createApp(services);
 // Storage operations run in order, so this write precedes the app's first read.
 void applyLaunchSettings();
 subscribeKey(devOptions, 'tier', () => void verifyEntitlement(services));
+subscribeKey(devOptions, 'weather', () => void refreshForecast(services));
 
 function DevApp(): ReactElement {
   return (

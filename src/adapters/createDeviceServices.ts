@@ -1,8 +1,10 @@
+import Constants from 'expo-constants';
 import { File } from 'expo-file-system';
 
 import type { Services } from '@/services/services';
 
 import { resolveDataFileUri } from './dataAssets';
+import { createHttpWeatherSource } from './forecast/httpWeatherSource';
 import { freeBilling } from './freeBilling';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFileSharer } from './nativeFileSharer';
@@ -13,8 +15,10 @@ import { nativeSystemUi } from './nativeSystemUi';
 import { WebViewMapHost } from './WebViewMapHost';
 
 export function createDeviceServices(): Services {
+  const clock = { getTimeMs: Date.now };
   return {
-    clock: { getTimeMs: Date.now },
+    clock,
+    weatherSource: createHttpWeatherSource(Constants.expoConfig?.extra, clock),
     billing: freeBilling,
     locationSource: createNativeLocationSource(),
     fileStore: nativeFileStore,

@@ -1,10 +1,12 @@
 import { Asset } from 'expo-asset';
 
 import currentsAssetId from '@/assets/data/currents.bin';
+import fetchAssetId from '@/assets/data/fetch.bin';
 import type { DataFileName } from '@/services/services';
 
 const ASSET_IDS: Record<DataFileName, number> = {
   'currents.bin': currentsAssetId,
+  'fetch.bin': fetchAssetId,
 };
 
 /** Resolves to a URI for a bundled data file. On Android this unpacks it from the app package. */

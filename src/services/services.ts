@@ -8,17 +8,19 @@ import type { LocationSource } from './locationSource';
 import type { MapHostProps } from './mapHost';
 import type { SheetHost } from './sheetHost';
 import type { SystemUi } from './systemUi';
+import type { WeatherSource } from './weatherSource';
 
 export interface Clock {
   getTimeMs(): number;
 }
 
-export type DataFileName = 'currents.bin';
+export type DataFileName = 'currents.bin' | 'fetch.bin';
 
 /** Everything that differs between a phone, a test and the browser preview. */
 export interface Services {
   clock: Clock;
   billing: Billing;
+  weatherSource: WeatherSource;
   locationSource: LocationSource;
   fileStore: FileStore;
   fileSharer: FileSharer;

@@ -4,6 +4,8 @@ import { loadTidalModel } from '@/services/tidalModelStore';
 import { settingsRecord } from '@/settings/settingsStore';
 import { followRecord } from '@/spots/followStore';
 import { spotsRecord } from '@/spots/spotStore';
+import { loadFetchTable } from '@/weather/fetchTableStore';
+import { loadForecast } from '@/weather/forecastStore';
 
 /** Reads everything that the first screen needs. Rejects only when bundled data is unreadable. */
 export async function loadAppState(services: Services): Promise<void> {
@@ -13,5 +15,7 @@ export async function loadAppState(services: Services): Promise<void> {
     entitlementRecord.load(),
     spotsRecord.load(),
     followRecord.load(),
+    loadFetchTable(services),
+    loadForecast(),
   ]);
 }

@@ -1,6 +1,7 @@
 import { verifyEntitlement } from '@/billing/entitlementStore';
 import { addResumeListener } from '@/services/appLifecycle';
 import type { Services } from '@/services/services';
+import { startForecastUpdates } from '@/weather/startForecastUpdates';
 
 /**
  * Starts the work that runs beside the screens, once the disclaimer is accepted and the navigator
@@ -8,6 +9,9 @@ import type { Services } from '@/services/services';
  */
 export function startAppTasks(services: Services): () => void {
   void verifyEntitlement(services);
-  const stopFunctions = [addResumeListener(() => void verifyEntitlement(services))];
+  const stopFunctions = [
+    startForecastUpdates(services),
+    addResumeListener(() => void verifyEntitlement(services)),
+  ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -52,6 +52,7 @@ export function createTestServices({ tier = 'free' as Tier, nowMs = TEST_NOW_MS 
     locationSource: createFakeLocationSource(clock),
     fileStore: createFakeFileStore(),
     fileSharer: createFakeFileSharer(),
+    weatherSource: { fetchGrid: jest.fn().mockRejectedValue(new Error('The test has no network')) },
     systemUi: {
       requestConfirmation: jest.fn(async () => true),
       openSettings: jest.fn(async () => {}),
