@@ -6,8 +6,7 @@ import type { BaseMapData } from './base/baseMapData';
 export interface EmbeddedData {
   baseMap: BaseMapData;
   tidalModel: TidalModel;
-  /** Only the weather layers need it. Can be called only once. */
-  loadFetchTable(): FetchTable;
+  fetchTable: FetchTable;
 }
 
 /** Reads a file of `assets/data/` from its data block, and removes the block to free its memory. */
@@ -30,6 +29,6 @@ export function loadEmbeddedData(): EmbeddedData {
   return {
     baseMap: JSON.parse(takeText('map-layers.json')),
     tidalModel: decodeTidalModel(takeBytes('currents.bin')),
-    loadFetchTable: () => decodeFetchTable(takeBytes('fetch.bin')),
+    fetchTable: decodeFetchTable(takeBytes('fetch.bin')),
   };
 }

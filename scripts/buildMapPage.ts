@@ -1,6 +1,6 @@
 /** Bundles `map-page/` and its data into one HTML file that makes no network request. */
 import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
@@ -8,6 +8,7 @@ import { buildSync } from 'esbuild';
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/map/map.html');
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/data');
+const DATA_FILE_NAMES = ['map-layers.json', 'currents.bin', 'fetch.bin'];
 
 function bundleEntryPoint(entryPoint: string): string {
   const { outputFiles } = buildSync({
@@ -58,7 +59,7 @@ function createPage(): string {
 </head>
 <body>
 <div id="map"></div>
-${readdirSync(DATA_DIRECTORY).map(createDataBlock).join('\n')}
+${DATA_FILE_NAMES.map(createDataBlock).join('\n')}
 <script>${script}</script>
 </body>
 </html>

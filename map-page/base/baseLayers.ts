@@ -15,6 +15,8 @@ const MIDDLE_WATER_COLORS: Record<ColorScheme, [string, string, string]> = {
   dark: ['#183953', '#143048', '#0E2337'],
 };
 
+const DRYING_LINE_COLORS: Record<ColorScheme, string> = { light: '#7F9A62', dark: '#6F9274' };
+
 function interpolateByZoom(...stops: number[]): ExpressionSpecification {
   return ['interpolate', ['linear'], ['zoom'], ...stops];
 }
@@ -47,20 +49,34 @@ function createBottomLayers(layers: MapLayers): LayerSpecification[] {
   const seabedColors = Object.fromEntries(
     Object.entries(SEABED_CLASSES).map(([kind, { colors }]) => [kind, colors[colorScheme]]),
   );
+  const createSeabedLayer = (id: string, filter: ExpressionSpecification): LayerSpecification => ({
+    id,
+    type: 'fill',
+    source: 'seabed',
+    filter,
+    layout: getVisibility(layers.isSeabedVisible),
+    paint: { 'fill-color': ['to-color', ['get', ['get', 'kind'], ['literal', seabedColors]]] },
+  });
+  // With both layers on, a bank shows where the seabed class says little, and its edge everywhere.
   return [
-    {
-      id: 'seabed',
-      type: 'fill',
-      source: 'seabed',
-      layout: getVisibility(layers.isSeabedVisible),
-      paint: { 'fill-color': ['to-color', ['get', ['get', 'kind'], ['literal', seabedColors]]] },
-    },
+    createSeabedLayer('mixedSeabed', ['==', ['get', 'kind'], 'mixed']),
     {
       id: 'dryingBanks',
       type: 'fill',
       source: 'dryingBanks',
       layout: getVisibility(layers.areDryingBanksVisible),
-      paint: { 'fill-color': DRYING_BANK_CLASS.colors[colorScheme] },
+      paint: { 'fill-color': DRYING_BANK_CLASS.colors[colorScheme], 'fill-antialias': false },
+    },
+    createSeabedLayer('classifiedSeabed', ['!=', ['get', 'kind'], 'mixed']),
+    {
+      id: 'dryingLines',
+      type: 'line',
+      source: 'dryingBanks',
+      layout: getVisibility(layers.areDryingBanksVisible),
+      paint: {
+        'line-color': DRYING_LINE_COLORS[colorScheme],
+        'line-width': interpolateByZoom(8, 0.3, 11, 0.6, 14, 1.1),
+      },
     },
     {
       id: 'estimatedAreas',

@@ -15,7 +15,7 @@ export function createWaterLayerSource(data: EmbeddedData): (state: PageState) =
   let previousInputs: unknown[] = [];
 
   function createWeatherSources(): WeatherSources {
-    const fetchTable = data.loadFetchTable();
+    const { fetchTable } = data;
     return { fetchTable, conditionsField: createConditionsField(currentField, fetchTable) };
   }
 

@@ -6,7 +6,13 @@ import { PALETTES } from '@/ui/palette';
 import type { BaseMapData } from '../base/baseMapData';
 import type { WaterLayer } from '../field/waterLayer';
 import type { LandTest } from '../geometry/landMask';
-import { convertToScreen, projectPosition, type Point, type View } from '../geometry/mercator';
+import {
+  convertToScreen,
+  convertToWorld,
+  projectPosition,
+  type Point,
+  type View,
+} from '../geometry/mercator';
 import { createCenteredRectangle, doRectanglesOverlap } from '../geometry/rectangles';
 import { getUncoveredArea } from '../geometry/uncoveredArea';
 import { drawSpotDots, drawTappedPoint, drawTrack, drawUserPosition } from '../overlay/drawMarkers';
@@ -14,12 +20,12 @@ import { createOverlayContext, resetOverlay } from '../overlay/overlayCanvas';
 import type { PageState } from '../pageState';
 import { createContourLabelSource } from './contourLabels';
 import { createLabelRenderer } from './labelElements';
-import { placeLabels, type PlacedLabel } from './labelLayout';
+import { placeLabels, type LabelSpace, type PlacedLabel } from './labelLayout';
 import { createLabelMeasurer } from './labelStyles';
 import { listPlaceNameCandidates } from './placeNameLabels';
 import { listReadoutCandidates } from './readoutLabels';
 import { DOT_RADIUS_PX, selectSpotDots, type SpotDot } from './spotDots';
-import { createPillCandidate, findTargetId } from './spotLabels';
+import { createPillCandidate, findTargetId, hasPill } from './spotLabels';
 
 /** The track, markers, dots and labels above the water layer. */
 export interface Annotations {
@@ -63,15 +69,18 @@ export function createAnnotations(
   const getMeasurer = memoiseRecent(1, createLabelMeasurer);
   let dots: SpotDot[] = [];
   let labels: PlacedLabel[] = [];
+  let previousZoomStep = 0;
 
   function updateLayout(state: PageState, view: View, waterLayer: WaterLayer): void {
     const measureLabel = getMeasurer(state.layers.fontScale);
     const allDots = selectSpotDots(state.spots, state.selectedId, view);
-    const labelledDots = allDots.slice(0, MAX_PILL_COUNT);
+    const leadingDots = allDots.slice(0, MAX_PILL_COUNT);
     const candidates = [
-      ...labelledDots.map((dot) =>
-        createPillCandidate(dot, waterLayer.formatValue(dot.spot) ?? undefined, measureLabel),
-      ),
+      ...leadingDots
+        .filter((dot) => hasPill(dot, view.zoom))
+        .map((dot) =>
+          createPillCandidate(dot, waterLayer.formatValue(dot.spot) ?? undefined, measureLabel),
+        ),
       ...listPlaceNameCandidates(baseMap.places, view, measureLabel),
       ...listReadoutCandidates(waterLayer, view, isOnLand, measureLabel),
       // Depths among wave heights or wind speeds would be misread.
@@ -80,11 +89,18 @@ export function createAnnotations(
     const obstacles = [
       ...state.viewport.controlFrames,
       ...listMarkerFrames(state, view),
-      ...labelledDots.map(getDotFrame),
+      ...leadingDots.map(getDotFrame),
     ];
     const area = getUncoveredArea(view, state.viewport);
-    const labelArea = { ...area, x: EDGE_MARGIN_PX, width: area.width - 2 * EDGE_MARGIN_PX };
-    labels = placeLabels(candidates, labelArea, obstacles, labels);
+    const space: LabelSpace = {
+      area: { ...area, x: EDGE_MARGIN_PX, width: area.width - 2 * EDGE_MARGIN_PX },
+      obstacles,
+      isOnLand: (screen) => isOnLand(convertToWorld(view, screen)),
+    };
+    // Labels keep their sides through a pan, and choose again at each half zoom level.
+    const zoomStep = Math.round(2 * view.zoom);
+    labels = placeLabels(candidates, space, zoomStep === previousZoomStep ? labels : []);
+    previousZoomStep = zoomStep;
     dots = allDots.filter(
       (dot) => !labels.some(({ frame }) => doRectanglesOverlap(getDotFrame(dot), frame)),
     );

@@ -26,8 +26,8 @@ interface ContourAnchor extends LineAnchor {
 }
 
 const MIN_ZOOM = 10;
-const SPACING_PX = 190;
-const LABEL_LENGTH_PX = 24;
+const SPACING_PX = 240;
+const LABEL_LENGTH_PX = 30;
 /** The least ratio of chord to arc under a label. */
 const MIN_STRAIGHTNESS = 0.96;
 /** Keeps depth labels sparse where contours crowd together. */
@@ -79,7 +79,7 @@ export function createContourLabelSource(
       const { depthM, isEstimated } = properties;
       if (isEstimated && depthM > SURVEY_CEILING_M) return [];
       const line = geometry.coordinates.map(([lon, lat]) => projectPosition({ lat, lon }));
-      const text = isEstimated ? `~${depthM}` : String(depthM);
+      const text = `${isEstimated ? '≈' : ''}${depthM} m`;
       return findLineAnchors(line, SPACING_PX / scale, LABEL_LENGTH_PX / scale)
         .filter(({ world }) => !isOnLand(world))
         .map((anchor, index) => ({ ...anchor, text, key: `depth:${zoom}:${lineIndex}:${index}` }));

@@ -17,14 +17,14 @@ export type LabelMeasurer = (content: LabelContent) => LabelSize;
 
 /** Font size, padding and letter spacing, in CSS pixels at a font scale of 1. */
 const LABEL_METRICS = {
-  pill: { variant: '500', size: 13, paddingX: 9, paddingY: 6, spacing: 0 },
-  selectedPill: { variant: '500', size: 13, paddingX: 9, paddingY: 6, spacing: 0 },
+  pill: { variant: '400', size: 13, paddingX: 8, paddingY: 5, spacing: 0 },
+  selectedPill: { variant: '400', size: 13, paddingX: 8, paddingY: 5, spacing: 0 },
   readout: { variant: '600', size: 12, paddingX: 6, paddingY: 4, spacing: 0 },
   town: { variant: '600', size: 12, paddingX: 1, paddingY: 1, spacing: 0 },
   landform: { variant: '500', size: 11, paddingX: 1, paddingY: 1, spacing: 0.1 },
   water: { variant: 'italic 500', size: 12, paddingX: 1, paddingY: 1, spacing: 0.4 },
   sea: { variant: 'italic 500', size: 14, paddingX: 1, paddingY: 1, spacing: 1.2 },
-  depth: { variant: 'italic 500', size: 10, paddingX: 1, paddingY: 0, spacing: 0 },
+  depth: { variant: 'italic 400', size: 10, paddingX: 1, paddingY: 0, spacing: 0 },
 };
 
 export type LabelStyle = keyof typeof LABEL_METRICS;

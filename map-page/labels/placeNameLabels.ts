@@ -36,6 +36,7 @@ export function listPlaceNameCandidates(
         createCenteredRectangle(screen, size.width, size.height),
         ...listFramesAround(screen, size, 2),
       ];
-      return { ...content, key: `place:${name}:${lon}`, frames, gapPx: 5 };
+      const preferredSurface = content.style === 'water' || kind === 'sea' ? 'water' : 'land';
+      return { ...content, key: `place:${name}:${lon}`, frames, preferredSurface, gapPx: 4 };
     });
 }

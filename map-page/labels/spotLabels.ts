@@ -1,4 +1,5 @@
 import type { ScreenRectangle } from '@/map/protocol/messages';
+import { RIP_SITE } from '@/prediction/sites';
 
 import type { Point } from '../geometry/mercator';
 import { createCenteredRectangle, getDistanceToRectangle } from '../geometry/rectangles';
@@ -8,6 +9,7 @@ import { DOT_RADIUS_PX, type SpotDot } from './spotDots';
 
 /** Half of a 44 pt touch target. */
 const TOUCH_RADIUS_PX = 22;
+const MIN_PILL_ZOOM = 8.7;
 const PILL_OFFSET_PX = DOT_RADIUS_PX + 4;
 
 /** Lists the frames to the right, left, top and bottom of `anchor`, then those at its corners. */
@@ -30,6 +32,13 @@ export function listFramesAround(
   ].map(([x, y]) => createCenteredRectangle({ x: anchor.x + x, y: anchor.y + y }, width, height));
 }
 
+/** In the overview, a pill for every site would cover the bays. */
+export function hasPill({ spot, isSelected }: SpotDot, zoom: number): boolean {
+  const isProminent =
+    isSelected || spot.id === RIP_SITE.id || (spot.kind === 'site' && spot.isFollowed);
+  return isProminent || zoom >= MIN_PILL_ZOOM;
+}
+
 export function createPillCandidate(
   { spot, screen, isSelected }: SpotDot,
   value: string | undefined,
@@ -38,7 +47,9 @@ export function createPillCandidate(
   const style = isSelected ? 'selectedPill' : 'pill';
   const content: LabelContent = { style, text: spot.name, value };
   const frames = listFramesAround(screen, measureLabel(content), PILL_OFFSET_PX);
-  return { ...content, key: `spot:${spot.id}`, frames, gapPx: 3, targetId: spot.id };
+  const key = `spot:${spot.id}`;
+  // Over land a pill hides none of the current.
+  return { ...content, key, frames, preferredSurface: 'land', gapPx: 3, targetId: spot.id };
 }
 
 /** Returns the site or spot whose dot or pill is nearest to `screen`, within a thumb's reach. */

@@ -11,15 +11,10 @@ export interface Arrow {
 
 export interface ArrowGeometry {
   spacingPx: number;
-  /** Slower water has no direction worth showing, and is drawn as a dot. */
+  /** A slower velocity has no direction worth showing. */
   minSpeedMps: number;
   getLengthPx(speedMps: number): number;
 }
-
-const DOT_OUTLINE = Array.from({ length: 6 }, (_, index) => ({
-  x: Math.cos((index * Math.PI) / 3),
-  y: Math.sin((index * Math.PI) / 3),
-}));
 
 /** Returns an arrow with a tapered shaft that is centred on the origin and points along x. */
 function createArrowOutline(lengthPx: number): Point[] {
@@ -46,11 +41,9 @@ export function layOutArrows(
     const velocity = getVelocity(world);
     if (!velocity) continue;
     const speedMps = Math.hypot(velocity.eastMps, velocity.northMps);
-    const isDot = speedMps < geometry.minSpeedMps;
-    const shape = isDot ? DOT_OUTLINE : createArrowOutline(geometry.getLengthPx(speedMps));
-    const [cos, sin] = isDot
-      ? [1, 0]
-      : [velocity.eastMps / speedMps, -velocity.northMps / speedMps];
+    if (speedMps < geometry.minSpeedMps) continue;
+    const shape = createArrowOutline(geometry.getLengthPx(speedMps));
+    const [cos, sin] = [velocity.eastMps / speedMps, -velocity.northMps / speedMps];
     const center = convertToScreen(view, world);
     const outline = shape.map(({ x, y }) => ({
       x: center.x + x * cos - y * sin,

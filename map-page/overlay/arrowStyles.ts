@@ -24,7 +24,7 @@ function getSpeedOpacity(speedMps: number): number {
 /** The arrows mode: length and colour both show the speed. */
 export const CURRENT_ARROWS: ArrowStyle = {
   spacingPx: 22,
-  minSpeedMps: 0.025,
+  minSpeedMps: 0.015,
   getLengthPx: (speedMps) => Math.min(5 + 12.5 * Math.sqrt(speedMps), 23),
   getFillColor: (speedMps) =>
     formatColor(sampleRamp(CURRENT_SPEED_RAMP, speedMps), getSpeedOpacity(speedMps)),

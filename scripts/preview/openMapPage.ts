@@ -81,9 +81,9 @@ export async function openMapPage(
     requestedUrls,
     send: (...messages) =>
       page.evaluate(
-        async (texts) => {
+        (texts) => {
           for (const data of texts) document.dispatchEvent(new MessageEvent('message', { data }));
-          await new Promise(requestAnimationFrame);
+          return new Promise<void>((resolve) => requestAnimationFrame(() => resolve()));
         },
         messages.map((message) => JSON.stringify(message)),
       ),

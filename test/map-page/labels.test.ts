@@ -11,6 +11,7 @@ import { createPillCandidate, findTargetId } from '../../map-page/labels/spotLab
 import { PHONE_VIEW, PROPERTY_OPTIONS } from './fixtures';
 
 const AREA = { x: 0, y: 0, width: 390, height: 844 };
+const SPACE = { area: AREA, obstacles: [], isOnLand: () => false };
 
 const createDot = (id, x, y) => ({ spot: { id, name: id }, screen: { x, y }, isSelected: false });
 const createPill = (dot) => createPillCandidate(dot, '1.0', () => ({ width: 100, height: 24 }));
@@ -30,7 +31,9 @@ describe('placeLabels', () => {
     fc.assert(
       fc.property(fc.array(pointArbitrary, { minLength: 10, maxLength: 40 }), (points) => {
         const pills = points.map(([x, y], index) => createPill(createDot(`${index}`, x, y)));
-        const frames = placeLabels(pills, AREA, [obstacle], []).map(({ frame }) => frame);
+        const frames = placeLabels(pills, { ...SPACE, obstacles: [obstacle] }, []).map(
+          ({ frame }) => frame,
+        );
         expect(frames.length).toBeGreaterThan(0);
         frames.forEach((frame, index) => {
           const otherFrames = [obstacle, ...frames.slice(0, index)];
@@ -43,14 +46,20 @@ describe('placeLabels', () => {
   });
 
   test('puts a pill to the left of a dot near the right edge', () => {
-    const [{ frame }] = placeLabels([createPill(createDot('a', 380, 100))], AREA, [], []);
+    const [{ frame }] = placeLabels([createPill(createDot('a', 380, 100))], SPACE, []);
     expect(frame.x + frame.width).toBeLessThan(380);
   });
 
+  test('puts a pill over land, where it hides no current', () => {
+    const space = { ...SPACE, isOnLand: ({ y }) => y > 105 };
+    const [{ frame }] = placeLabels([createPill(createDot('a', 200, 100))], space, []);
+    expect(frame.y).toBeGreaterThan(105);
+  });
+
   test('keeps a pill on its side during a pan', () => {
-    const previousLabels = placeLabels([createPill(createDot('a', 380, 100))], AREA, [], []);
+    const previousLabels = placeLabels([createPill(createDot('a', 380, 100))], SPACE, []);
     const pill = createPill(createDot('a', 200, 100));
-    expect(placeLabels([pill], AREA, [], previousLabels)[0].frame.x).toBeLessThan(200);
+    expect(placeLabels([pill], SPACE, previousLabels)[0].frame.x).toBeLessThan(200);
   });
 });
 
@@ -81,7 +90,7 @@ describe('selectSpotDots', () => {
 
 describe('findTargetId', () => {
   const dots = [createDot('a', 100, 100), createDot('b', 100, 130)];
-  const labels = placeLabels([createPill(dots[0])], AREA, [], []);
+  const labels = placeLabels([createPill(dots[0])], SPACE, []);
 
   test.each([
     ['22 px from a dot', 78, 100, 'a'],

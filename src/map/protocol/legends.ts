@@ -69,11 +69,11 @@ export const UNKNOWN_WEATHER_CLASS: LegendClass = {
 };
 
 export const SEABED_CLASSES = {
-  sand: { label: 'Sand', colors: { light: '#F0DC9E', dark: '#76683C' } },
-  mud: { label: 'Mud', colors: { light: '#BFA890', dark: '#54443A' } },
-  seagrass: { label: 'Seagrass', colors: { light: '#86C58B', dark: '#2F6E45' } },
+  sand: { label: 'Sand', colors: { light: '#F2D782', dark: '#85733A' } },
+  mud: { label: 'Mud', colors: { light: '#B7A79C', dark: '#55463F' } },
+  seagrass: { label: 'Seagrass', colors: { light: '#6FBA86', dark: '#2F6E45' } },
   reef: { label: 'Reef', colors: { light: '#CE8496', dark: '#8E4660' } },
-  mixed: { label: 'Mixed', colors: { light: '#DCD9C8', dark: '#3F474A' } },
+  mixed: { label: 'Mixed', colors: { light: '#C5D3DA', dark: '#34454F' } },
   /** Not filled on the map: the depth shading shows, so the swatch is a water colour. */
   unmapped: { label: 'Unmapped', colors: { light: '#D0E8F5', dark: '#132D44' } },
 } satisfies Record<string, LegendClass>;
