@@ -4,7 +4,12 @@ import { HOUR_MS, SECOND_MS } from '@/time/durations';
 import { FORCING_CONSTITUENTS } from '../harmonics/constituents';
 import { evaluateTerms } from '../harmonics/terms';
 import type { ForcingComponent } from './boundaryForcing';
-import { advanceStep, createShallowWaterState, getCellVelocityMps } from './shallowWater';
+import {
+  advanceStep,
+  createShallowWaterState,
+  getEastVelocityMps,
+  getNorthVelocityMps,
+} from './shallowWater';
 import { getWetIndexes, type SolverGrid } from './solverGrid';
 
 const STEP_S = 20;
@@ -75,7 +80,7 @@ export function runSolver(
   function advanceTide(): void {
     timeMs += STEP_S * SECOND_MS;
     const ramp = (1 - Math.cos(Math.PI * Math.min(1, (timeMs - restTimeMs) / RAMP_MS))) / 2;
-    const basis = getBasis(timeMs);
+    const basis = getBasis(timeMs - (STEP_S * SECOND_MS) / 2);
     boundaryLevelsM.fill(0);
     for (const { terms, weights } of forcing) {
       const levelM = ramp * evaluateTerms(terms, basis);
@@ -87,8 +92,8 @@ export function runSolver(
   record.timesMs.forEach((sampleTimeMs, sample) => {
     while (timeMs < sampleTimeMs) advanceTide();
     for (const index of wetIndexes) {
-      const eastMps = getCellVelocityMps(state.eastFaces, index);
-      const northMps = getCellVelocityMps(state.northFaces, index);
+      const eastMps = getEastVelocityMps(state, index);
+      const northMps = getNorthVelocityMps(state, index);
       if (!(Math.abs(eastMps) < MAX_SPEED_MPS && Math.abs(northMps) < MAX_SPEED_MPS)) {
         throw new Error(
           `Unstable at cell ${index}, sample ${sample}: ${eastMps}, ${northMps} m/s.`,

@@ -1,7 +1,7 @@
 import {
   advanceStep,
   createShallowWaterState,
-  getCellVelocityMps,
+  getEastVelocityMps,
 } from '../../../pipeline/solver/shallowWater';
 
 const GRAVITY = 9.81;
@@ -130,7 +130,7 @@ test('water at rest beside a dry bank stays at rest', () => {
 
   advance(state, 600);
 
-  expect(state.eastFaces.fluxesM3ps.every((flux) => flux === 0)).toBe(true);
+  expect(state.faces.fluxesM3ps.every((flux) => flux === 0)).toBe(true);
 });
 
 describe('steady flow down a channel', () => {
@@ -145,7 +145,7 @@ describe('steady flow down a channel', () => {
     advance(basin.state, 40_000, () => [...repeat(5, 0.05), ...repeat(5, -0.05)]);
     return {
       getLevel: (column, row = 2) => basin.state.levelsM[basin.getIndex(column, row)],
-      getSpeed: (column) => getCellVelocityMps(basin.state.eastFaces, basin.getIndex(column, 2)),
+      getSpeed: (column) => getEastVelocityMps(basin.state, basin.getIndex(column, 2)),
     };
   }
 
