@@ -46,8 +46,7 @@ export function createScene(
   function drawOverlays(): void {
     const [view, waterLayer] = [getView(map), getWaterLayer(state)];
     isStale = false;
-    drawVectors(state, view, waterLayer);
-    annotations.draw(state, view, waterLayer);
+    drawVectors(state, view, waterLayer, annotations.draw(state, view, waterLayer));
     if (isFlowAnimated(state, waterLayer)) requestFrame();
   }
 
@@ -62,7 +61,7 @@ export function createScene(
     else if (isStale) drawOverlays();
     else if (isFlowAnimated(state, waterLayer)) {
       // While the camera moves, the map's own frames advance the flow.
-      if (!map.isMoving()) drawVectors(state, getView(map), waterLayer);
+      if (!map.isMoving()) drawVectors(state, getView(map), waterLayer, []);
       requestFrame();
     }
   }

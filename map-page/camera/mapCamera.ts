@@ -7,6 +7,8 @@ import { createView, type View } from '../geometry/mercator';
 import { constrainCamera } from './cameraLimits';
 
 const MOVE_DURATION_MS = 450;
+/** Keeps the shoreline that closes the land at the edge of the data off the screen. */
+const EDGE_MARGIN_PX = 2;
 
 export function getCamera(map: MapLibreMap): MapCamera {
   const { lat, lng } = map.getCenter();
@@ -20,8 +22,9 @@ export function getView(map: MapLibreMap): View {
 
 export function confineCamera(map: MapLibreMap, bounds: BBox): void {
   map.setTransformConstrain(({ lat, lng }, zoom) => {
-    const { innerWidth, innerHeight } = window;
-    const camera = constrainCamera({ lat, lon: lng, zoom }, bounds, innerWidth, innerHeight);
+    const width = window.innerWidth + 2 * EDGE_MARGIN_PX;
+    const height = window.innerHeight + 2 * EDGE_MARGIN_PX;
+    const camera = constrainCamera({ lat, lon: lng, zoom }, bounds, width, height);
     return { center: new LngLat(camera.lon, camera.lat), zoom: camera.zoom };
   });
 }

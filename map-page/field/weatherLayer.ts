@@ -1,7 +1,12 @@
 import type { MapLayers } from '@/map/protocol/messages';
 import { STORM_RISK_CLASSES } from '@/map/protocol/legends';
 import { DRY_DEPTH_M } from '@/prediction/drying';
-import { BOTH_BAYS_BOUNDS, RADIANS_PER_DEGREE } from '@/prediction/geometry';
+import {
+  BOTH_BAYS_BOUNDS,
+  containsPosition,
+  RADIANS_PER_DEGREE,
+  type Bounds,
+} from '@/prediction/geometry';
 import { getGridPosition } from '@/prediction/gridSearch';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import type { GridAxes } from '@/prediction/tidalModel';
@@ -36,17 +41,22 @@ export interface WeatherSources {
 /** An eighth of the forecast's 0.25° cell. */
 const SAMPLE_STEP_DEG = 1 / 32;
 const SAMPLE_MARGIN_DEG = 0.25;
+const SAMPLE_BOUNDS: Bounds = {
+  west: BOTH_BAYS_BOUNDS.west - SAMPLE_MARGIN_DEG,
+  south: BOTH_BAYS_BOUNDS.south - SAMPLE_MARGIN_DEG,
+  east: BOTH_BAYS_BOUNDS.east + SAMPLE_MARGIN_DEG,
+  north: BOTH_BAYS_BOUNDS.north + SAMPLE_MARGIN_DEG,
+};
 
 function createAxis(start: number, end: number): Float64Array {
-  const length = Math.ceil((end - start + 2 * SAMPLE_MARGIN_DEG) / SAMPLE_STEP_DEG) + 1;
-  const first = start - SAMPLE_MARGIN_DEG;
-  return Float64Array.from({ length }, (_, index) => first + index * SAMPLE_STEP_DEG);
+  const length = Math.ceil((end - start) / SAMPLE_STEP_DEG) + 1;
+  return Float64Array.from({ length }, (_, index) => start + index * SAMPLE_STEP_DEG);
 }
 
 /** Wind and CAPE vary slowly, so they are sampled on this grid and not at the current's nodes. */
 const SAMPLE_AXES: GridAxes = {
-  lons: createAxis(BOTH_BAYS_BOUNDS.west, BOTH_BAYS_BOUNDS.east),
-  lats: createAxis(BOTH_BAYS_BOUNDS.south, BOTH_BAYS_BOUNDS.north),
+  lons: createAxis(SAMPLE_BOUNDS.west, SAMPLE_BOUNDS.east),
+  lats: createAxis(SAMPLE_BOUNDS.south, SAMPLE_BOUNDS.north),
 };
 
 /** Returns null if the layer's quantity is unknown. */
@@ -107,8 +117,9 @@ export function createWeatherLayer(
   return {
     colorFields: [...createValueFields(), ...flagFields],
     getVelocity(world) {
-      const wind = sampleWeather(grid, unprojectPoint(world), timeMs)?.wind;
-      if (!wind) return null;
+      const position = unprojectPoint(world);
+      const wind = sampleWeather(grid, position, timeMs)?.wind;
+      if (!wind || !containsPosition(SAMPLE_BOUNDS, position)) return null;
       const fromRad = wind.fromDeg * RADIANS_PER_DEGREE;
       return {
         eastMps: -wind.speedMps * Math.sin(fromRad),

@@ -15,7 +15,13 @@ import {
 } from '../geometry/mercator';
 import { createCenteredRectangle, doRectanglesOverlap } from '../geometry/rectangles';
 import { getUncoveredArea } from '../geometry/uncoveredArea';
-import { drawSpotDots, drawTappedPoint, drawTrack, drawUserPosition } from '../overlay/drawMarkers';
+import {
+  drawLeaderLines,
+  drawSpotDots,
+  drawTappedPoint,
+  drawTrack,
+  drawUserPosition,
+} from '../overlay/drawMarkers';
 import { createOverlayContext, resetOverlay } from '../overlay/overlayCanvas';
 import type { PageState } from '../pageState';
 import { createContourLabelSource } from './contourLabels';
@@ -29,7 +35,8 @@ import { createPillCandidate, findTargetId, hasPill } from './spotLabels';
 
 /** The track, markers, dots and labels above the water layer. */
 export interface Annotations {
-  draw(state: PageState, view: View, waterLayer: WaterLayer): void;
+  /** Returns the frames of the labels other than pills, which arrows must leave clear. */
+  draw(state: PageState, view: View, waterLayer: WaterLayer): ScreenRectangle[];
   /** Hit-tests what was drawn last. */
   findTargetId(screen: Point): string | null;
 }
@@ -112,6 +119,7 @@ export function createAnnotations(
       const palette = PALETTES[state.layers.colorScheme];
       resetOverlay(context, view);
       drawTrack(context, view, state.trackSegments, palette);
+      drawLeaderLines(context, dots, labels, palette);
       drawSpotDots(context, dots, palette);
       if (state.userPosition) drawUserPosition(context, view, state.userPosition, palette);
       if (state.tappedPoint) {
@@ -119,6 +127,7 @@ export function createAnnotations(
         drawTappedPoint(context, screen, palette);
       }
       renderLabels(labels, state.layers.fontScale);
+      return labels.filter(({ targetId }) => targetId === undefined).map(({ frame }) => frame);
     },
     findTargetId: (screen) => findTargetId(screen, dots, labels),
   };

@@ -10,7 +10,7 @@ import { DOT_RADIUS_PX, type SpotDot } from './spotDots';
 /** Half of a 44 pt touch target. */
 const TOUCH_RADIUS_PX = 22;
 const MIN_PILL_ZOOM = 8.7;
-const PILL_OFFSET_PX = DOT_RADIUS_PX + 4;
+const PILL_OFFSET_PX = DOT_RADIUS_PX + 5;
 
 /** Lists the frames to the right, left, top and bottom of `anchor`, then those at its corners. */
 export function listFramesAround(
@@ -19,7 +19,7 @@ export function listFramesAround(
   offsetPx: number,
 ): ScreenRectangle[] {
   const [shiftX, shiftY] = [width / 2 + offsetPx, height / 2 + offsetPx];
-  const cornerShiftX = width / 2 - offsetPx;
+  const cornerShiftX = width / 2 - height / 2;
   return [
     [shiftX, 0],
     [-shiftX, 0],

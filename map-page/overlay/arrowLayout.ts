@@ -4,7 +4,8 @@ import { listLatticePoints } from '../geometry/lattice';
 import { convertToScreen, convertToWorld, type Point, type View } from '../geometry/mercator';
 
 export interface Arrow {
-  /** The closed outline, in screen coordinates. */
+  /** In screen coordinates, like the closed `outline`. */
+  center: Point;
   outline: Point[];
   speedMps: number;
 }
@@ -50,7 +51,7 @@ export function layOutArrows(
       y: center.y + x * sin + y * cos,
     }));
     if (!outline.some((vertex) => isOnLand(convertToWorld(view, vertex)))) {
-      arrows.push({ outline, speedMps });
+      arrows.push({ center, outline, speedMps });
     }
   }
   return arrows;

@@ -48,8 +48,8 @@ export const DIRECTION_ARROWS: ArrowStyle = {
 export const WIND_ARROWS: ArrowStyle = {
   spacingPx: 40,
   minSpeedMps: 0.5,
-  getLengthPx: (speedMps) => Math.min(10 + 1.2 * speedMps, 28),
-  getFillColor: (_speedMps, colorScheme) => formatColor(INK_COLORS[colorScheme], 0.75),
+  getLengthPx: (speedMps) => Math.min(9 + speedMps, 26),
+  getFillColor: (_speedMps, colorScheme) => formatColor(INK_COLORS[colorScheme], 0.6),
 };
 
 export function drawArrows(

@@ -1,6 +1,7 @@
 import type { MapUserPosition } from '@/map/protocol/messages';
 import { applyOpacity, type Palette } from '@/ui/palette';
 
+import { clamp } from '../geometry/clamp';
 import {
   convertMetresToPixels,
   convertToScreen,
@@ -8,6 +9,7 @@ import {
   type Point,
   type View,
 } from '../geometry/mercator';
+import type { PlacedLabel } from '../labels/labelLayout';
 import { DOT_RADIUS_PX, type SpotDot } from '../labels/spotDots';
 
 /** Track points closer together than this on the screen are not drawn. */
@@ -32,10 +34,13 @@ export function drawSpotDots(
   palette: Palette,
 ): void {
   for (const { spot, screen, isSelected } of dots) {
-    if (isSelected) drawCircle(context, screen, 15, applyOpacity(palette.accent, 0.35));
+    if (isSelected) {
+      drawCircle(context, screen, DOT_RADIUS_PX + 4, palette.card);
+      drawCircle(context, screen, DOT_RADIUS_PX + 3, palette.accent);
+    }
     if (spot.kind === 'site') {
       drawCircle(context, screen, DOT_RADIUS_PX, palette.card);
-      drawCircle(context, screen, DOT_RADIUS_PX - 2, isSelected ? palette.accent : palette.text);
+      drawCircle(context, screen, DOT_RADIUS_PX - 2, palette.text);
       continue;
     }
     const radiusPx = DOT_RADIUS_PX + 0.5;
@@ -51,6 +56,28 @@ export function drawSpotDots(
     context.strokeStyle = palette.card;
     context.stroke();
   }
+}
+
+/** Joins each pill to its dot, since a neighbouring dot may be as close to the pill. */
+export function drawLeaderLines(
+  context: CanvasRenderingContext2D,
+  dots: SpotDot[],
+  labels: PlacedLabel[],
+  palette: Palette,
+): void {
+  context.beginPath();
+  for (const { targetId, frame } of labels) {
+    const dot = targetId === undefined ? undefined : dots.find(({ spot }) => spot.id === targetId);
+    if (!dot) continue;
+    const { x, y } = dot.screen;
+    context.moveTo(x, y);
+    context.lineTo(
+      clamp(x, frame.x, frame.x + frame.width),
+      clamp(y, frame.y, frame.y + frame.height),
+    );
+  }
+  context.lineCap = 'butt';
+  strokeWithCasing(context, 1.25, palette.text, applyOpacity(palette.card, 0.6));
 }
 
 export function drawTappedPoint(

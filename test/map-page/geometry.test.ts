@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createLandTest } from '../../map-page/geometry/landMask';
 import { listLatticePoints } from '../../map-page/geometry/lattice';
