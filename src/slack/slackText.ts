@@ -1,6 +1,6 @@
 import type { SlackConfidence } from '@/prediction/confidence';
 import type { Current, Stream } from '@/prediction/current';
-import type { Slack, SlackType } from '@/prediction/slacks';
+import type { Slack, SlackOutlook, SlackType } from '@/prediction/slacks';
 import { containsTime, type SlackWindow } from '@/prediction/slackWindows';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDuration, formatTimeRange, formatTimeWithDay } from '@/time/formatTime';
@@ -68,6 +68,15 @@ export function formatOpenWindow(window: SlackWindow, nowMs: number): string {
   return remainingMs < MINUTE_MS
     ? 'Window closing'
     : `Window open · ${formatDuration(remainingMs)} left`;
+}
+
+/** The open window's text, if `formatCountdown` omits it because it is not the next slack's. */
+export function formatEarlierWindow(
+  { slack, openWindow }: SlackOutlook,
+  nowMs: number,
+): string | null {
+  if (!openWindow || (slack && containsTime(openWindow, slack.timeMs))) return null;
+  return formatOpenWindow(openWindow, nowMs);
 }
 
 /** "in 2 h 37 min", or the time left once the slack's own window is open and has an end. */

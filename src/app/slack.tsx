@@ -1,0 +1,1 @@
+export { SlackListScreen as default } from '@/slack/components/SlackListScreen';
