@@ -2,5 +2,9 @@ import { registerRootComponent } from 'expo';
 
 import { createDeviceServices } from '@/adapters/createDeviceServices';
 import { createApp } from '@/createApp';
+import { registerFixHandler } from '@/tracks/recorder';
 
-registerRootComponent(createApp(createDeviceServices()));
+const services = createDeviceServices();
+
+registerFixHandler(services);
+registerRootComponent(createApp(services));

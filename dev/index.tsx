@@ -6,6 +6,7 @@ import { subscribeKey } from 'valtio/utils';
 
 import { verifyEntitlement } from '@/billing/entitlementStore';
 import { createApp } from '@/createApp';
+import { registerFixHandler } from '@/tracks/recorder';
 import { refreshForecast } from '@/weather/forecastStore';
 
 import { applyLaunchSettings } from './applyLaunchSettings';
@@ -16,6 +17,8 @@ import { BrowserDialog } from './standIns/browserSystemUi';
 
 const services = createDevServices();
 const App = createApp(services);
+
+registerFixHandler(services);
 
 // Storage operations run in order, so this write precedes the app's first read.
 void applyLaunchSettings();

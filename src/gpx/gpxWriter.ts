@@ -1,4 +1,5 @@
 import type { Position } from '@/prediction/geometry';
+import { forEachYielding } from '@/time/forEachYielding';
 
 import { escapeXmlText } from './xmlText';
 
@@ -19,6 +20,7 @@ export const GPX_MIME_TYPE = 'application/gpx+xml';
 
 /** About 1 cm. A fixed count also avoids exponents, which the schema's decimal type forbids. */
 const COORDINATE_DECIMAL_COUNT = 7;
+const POINT_BATCH_SIZE = 1000;
 
 function formatPositionAttributes({ lat, lon }: Position): string {
   const latText = lat.toFixed(COORDINATE_DECIMAL_COUNT);
@@ -46,21 +48,19 @@ function formatTrackPoint(point: GpxTrackPoint): string {
   return `      <trkpt ${formatPositionAttributes(point)}><time>${time}</time></trkpt>`;
 }
 
-function formatTrackSegment(points: readonly GpxTrackPoint[]): string {
-  return `    <trkseg>\n${points.map(formatTrackPoint).join('\n')}\n    </trkseg>`;
-}
-
 /** A GPX 1.1 document with one `wpt` for each waypoint. */
 export function formatWaypointsGpx(waypoints: readonly GpxWaypoint[]): string {
   return formatDocument(waypoints.map(formatWaypoint));
 }
 
-/** A GPX 1.1 document with one `trk`. Empty segments are omitted. */
-export function formatTrackGpx({ name, segments }: GpxTrack): string {
-  return formatDocument([
-    '  <trk>',
-    `    <name>${escapeXmlText(name)}</name>`,
-    ...segments.filter((points) => points.length > 0).map(formatTrackSegment),
-    '  </trk>',
-  ]);
+/** A GPX 1.1 document with one `trk`. Empty segments are omitted. Yields during a long track. */
+export async function formatTrackGpx({ name, segments }: GpxTrack): Promise<string> {
+  const lines = ['  <trk>', `    <name>${escapeXmlText(name)}</name>`];
+  for (const points of segments.filter(({ length }) => length > 0)) {
+    lines.push('    <trkseg>');
+    await forEachYielding(points, POINT_BATCH_SIZE, (point) => lines.push(formatTrackPoint(point)));
+    lines.push('    </trkseg>');
+  }
+  lines.push('  </trk>');
+  return formatDocument(lines);
 }

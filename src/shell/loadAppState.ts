@@ -1,9 +1,11 @@
 import { entitlementRecord } from '@/billing/entitlementStore';
+import { cameraRecord, layerChoicesRecord } from '@/map/mapViewStore';
 import type { Services } from '@/services/services';
 import { loadTidalModel } from '@/services/tidalModelStore';
 import { settingsRecord } from '@/settings/settingsStore';
 import { followRecord } from '@/spots/followStore';
 import { spotsRecord } from '@/spots/spotStore';
+import { tracksRecord } from '@/tracks/trackStore';
 import { loadFetchTable } from '@/weather/fetchTableStore';
 import { loadForecast } from '@/weather/forecastStore';
 
@@ -13,8 +15,11 @@ export async function loadAppState(services: Services): Promise<void> {
     loadTidalModel(services),
     settingsRecord.load(),
     entitlementRecord.load(),
+    layerChoicesRecord.load(),
+    cameraRecord.load(),
     spotsRecord.load(),
     followRecord.load(),
+    tracksRecord.load(),
     loadFetchTable(services),
     loadForecast(),
   ]);

@@ -1,6 +1,7 @@
 import { verifyEntitlement } from '@/billing/entitlementStore';
 import { addResumeListener } from '@/services/appLifecycle';
 import type { Services } from '@/services/services';
+import { startRecorderTasks } from '@/tracks/recorder';
 import { startForecastUpdates } from '@/weather/startForecastUpdates';
 
 /**
@@ -11,6 +12,7 @@ export function startAppTasks(services: Services): () => void {
   void verifyEntitlement(services);
   const stopFunctions = [
     startForecastUpdates(services),
+    startRecorderTasks(services),
     addResumeListener(() => void verifyEntitlement(services)),
   ];
   return () => stopFunctions.forEach((stop) => stop());

@@ -3,6 +3,7 @@ import { proxy, ref } from 'valtio';
 import { z } from 'zod';
 
 import { dismissStorageFault, reportStorageFault } from './storageFaultStore';
+import { createTaskQueue } from './taskQueue';
 
 interface StoredRecordOptions<Value> {
   key: string;
@@ -38,13 +39,7 @@ export function createStoredRecord<Value extends object>({
   const writeFaultMessage = `Your ${label} could not be saved. Free some space on your phone and try again.`;
   const state = proxy<{ value: Value }>({ value: ref(defaultValue) });
   let hasUnreadEntry = true;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   function publish(value: Value): void {
     state.value = ref(value);

@@ -3,6 +3,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/services/services';
 import { DISCLAIMER_VERSION, type Settings, settingsRecord } from '@/settings/settingsStore';
+import { registerFixHandler } from '@/tracks/recorder';
 
 import { createTestServices } from './fakes/createTestServices';
 
@@ -13,6 +14,7 @@ export async function advanceTimers(durationMs = 0) {
 
 /** Launches the whole app at `url` on whatever AsyncStorage holds, under fake timers. */
 export async function launchApp(url = '/', services = createTestServices()) {
+  registerFixHandler(services);
   const app = renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

@@ -1,0 +1,95 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNowMs } from '@/services/clockStore';
+import { useSettings } from '@/settings/settingsStore';
+import { useStoredValue } from '@/storage/useStoredValue';
+import { SECOND_MS } from '@/time/durations';
+import { formatDateTime } from '@/time/formatTime';
+import { ActionButton } from '@/ui/ActionButton';
+import { Callout } from '@/ui/Callout';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { Sheet } from '@/ui/Sheet';
+import { formatCount } from '@/units/count';
+import { formatDistance } from '@/units/length';
+import { formatSpeed } from '@/units/speed';
+
+import { type Track, tracksRecord } from '../trackStore';
+import { formatTrackDuration } from '../trackText';
+import { useViewedTrackPath } from '../useViewedTrackPath';
+import { TrackActions } from './TrackActions';
+import { TrackNameForm } from './TrackNameForm';
+import { TrackStatistic } from './TrackStatistic';
+
+function openTrackList(): void {
+  router.replace('/tracks');
+}
+
+function TrackSheet({ track }: { track: Track }): ReactElement {
+  const nowMs = useNowMs();
+  const { speedUnit } = useSettings();
+  const [pathState, retryRead] = useViewedTrackPath(track.id);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { name, startTimeMs, distanceM, durationMs } = track;
+  const averageSpeedMps = durationMs > 0 ? distanceM / (durationMs / SECOND_MS) : 0;
+  const gapCount =
+    pathState.status === 'ready'
+      ? pathState.path.segments.filter(({ length }) => length > 1).length - 1
+      : 0;
+
+  return (
+    <Sheet
+      title={name}
+      subtitle={formatDateTime(startTimeMs, nowMs)}
+      actions={<IconButton icon="list" label="All tracks" onPress={openTrackList} />}
+    >
+      {isRenaming ? (
+        <TrackNameForm track={track} onClose={() => setIsRenaming(false)} />
+      ) : (
+        <>
+          <Card isPadded style={styles.statistics}>
+            <TrackStatistic label="Distance" value={formatDistance(distanceM)} />
+            <TrackStatistic label="Time" value={formatTrackDuration(durationMs)} />
+            <TrackStatistic label="Average" value={formatSpeed(averageSpeedMps, speedUnit)} />
+          </Card>
+          {pathState.status === 'failed' && (
+            <Callout
+              tone="error"
+              message="This track’s points could not be read."
+              action={{ label: 'Try again', onPress: retryRead }}
+            />
+          )}
+          <TrackActions track={track} pathState={pathState} onRename={() => setIsRenaming(true)} />
+          {gapCount > 0 && (
+            <Callout
+              message={`This track has ${formatCount(gapCount, 'gap')} with no GPS position. Distance covered in a gap is not counted.`}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+export function TrackScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const track = useStoredValue(tracksRecord).find((storedTrack) => storedTrack.id === id);
+  if (track) return <TrackSheet key={track.id} track={track} />;
+  return (
+    <Sheet title="Track">
+      <EmptyState
+        icon="analytics"
+        color="track"
+        title="Track not found"
+        message="It may have been deleted."
+      >
+        <ActionButton label="See all tracks" onPress={openTrackList} />
+      </EmptyState>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ statistics: { flexDirection: 'row', flexWrap: 'wrap' } });
