@@ -4,7 +4,10 @@ import { createDeviceServices } from '@/adapters/createDeviceServices';
 import { resolveDataFileUri } from '@/adapters/dataAssets';
 import type { Services } from '@/services/services';
 
+import { launchParameters } from './devOptions';
+import { createBrowserAlertScheduler } from './standIns/browserAlertScheduler';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { browserFileImporter } from './standIns/browserFileImporter';
 import { browserFileSharer } from './standIns/browserFileSharer';
 import { browserFileStore } from './standIns/browserFileStore';
 import { browserSheetHost } from './standIns/browserSheetHost';
@@ -27,10 +30,13 @@ function createBrowserServices(): Services {
     ...HOSTED_STAND_INS,
     locationSource: replayedLocationSource,
     fileStore: browserFileStore,
+    fileImporter: browserFileImporter,
     fileSharer: browserFileSharer,
+    alertScheduler: createBrowserAlertScheduler(),
     systemUi: browserSystemUi,
     sheetHost: browserSheetHost,
     readDataFile: async (fileName) => {
+      if (launchParameters.get('data') === 'unreadable') throw new Error(`Cannot read ${fileName}`);
       const response = await fetch(await resolveDataFileUri(fileName));
       return new Uint8Array(await response.arrayBuffer());
     },

@@ -12,6 +12,8 @@ import { GUTTER, MAX_CONTENT_WIDTH } from '@/ui/theme';
 
 import { DEV_OPTION_CHOICES, type DevOptionName, devOptions } from '../devOptions';
 import { advanceClock } from '../standIns/offsetClock';
+import { PendingAlertList } from './PendingAlertList';
+import { ShareFileButton } from './ShareFileButton';
 
 const OPTION_NAMES = Object.keys(DEV_OPTION_CHOICES) as DevOptionName[];
 
@@ -55,7 +57,9 @@ export function DevPanel(): ReactElement {
           label="Advance the clock 1 day"
           onPress={() => advanceClock(DAY_MS)}
         />
+        <ShareFileButton onShared={() => setIsOpen(false)} />
         <ActionButton label="Done" onPress={() => setIsOpen(false)} />
+        <PendingAlertList onClose={() => setIsOpen(false)} />
       </ScrollView>
     </Modal>
   );

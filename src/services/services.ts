@@ -1,7 +1,9 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { AlertScheduler } from './alertScheduler';
 import type { Billing } from './billing';
 import type { DatePickerProps } from './datePicker';
+import type { FileImporter } from './fileImporter';
 import type { FileSharer } from './fileSharer';
 import type { FileStore } from './fileStore';
 import type { LocationSource } from './locationSource';
@@ -21,8 +23,10 @@ export interface Services {
   clock: Clock;
   billing: Billing;
   weatherSource: WeatherSource;
+  alertScheduler: AlertScheduler;
   locationSource: LocationSource;
   fileStore: FileStore;
+  fileImporter: FileImporter;
   fileSharer: FileSharer;
   systemUi: SystemUi;
   sheetHost: SheetHost;

@@ -1,3 +1,4 @@
+import { loadAlertState } from '@/alerts/alertStore';
 import { entitlementRecord } from '@/billing/entitlementStore';
 import { cameraRecord, layerChoicesRecord } from '@/map/mapViewStore';
 import type { Services } from '@/services/services';
@@ -22,5 +23,6 @@ export async function loadAppState(services: Services): Promise<void> {
     tracksRecord.load(),
     loadFetchTable(services),
     loadForecast(),
+    loadAlertState(),
   ]);
 }

@@ -1,6 +1,8 @@
+import { startAlerts } from '@/alerts/startAlerts';
 import { verifyEntitlement } from '@/billing/entitlementStore';
 import { addResumeListener } from '@/services/appLifecycle';
 import type { Services } from '@/services/services';
+import { startIncomingFileHandling } from '@/spots/incomingFiles';
 import { startRecorderTasks } from '@/tracks/recorder';
 import { startForecastUpdates } from '@/weather/startForecastUpdates';
 
@@ -11,7 +13,9 @@ import { startForecastUpdates } from '@/weather/startForecastUpdates';
 export function startAppTasks(services: Services): () => void {
   void verifyEntitlement(services);
   const stopFunctions = [
+    startIncomingFileHandling(services),
     startForecastUpdates(services),
+    startAlerts(services),
     startRecorderTasks(services),
     addResumeListener(() => void verifyEntitlement(services)),
   ];

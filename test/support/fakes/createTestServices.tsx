@@ -7,8 +7,10 @@ import { nativeSheetHost } from '@/adapters/nativeSheetHost';
 import type { Tier } from '@/services/billing';
 import type { MapHostProps } from '@/services/mapHost';
 
+import { createFakeFileImporter } from './fakeFileImporter';
 import { createFakeFileSharer, createFakeFileStore } from './fakeFileServices';
 import { createFakeLocationSource } from './fakeLocationSource';
+import { createRecordingAlertScheduler } from './recordingAlertScheduler';
 
 /** Saturday 9 January 2027, 3:35 pm in Melbourne. */
 export const TEST_NOW_MS = Date.parse('2027-01-09T04:35:00Z');
@@ -51,8 +53,10 @@ export function createTestServices({ tier = 'free' as Tier, nowMs = TEST_NOW_MS 
     },
     locationSource: createFakeLocationSource(clock),
     fileStore: createFakeFileStore(),
+    fileImporter: createFakeFileImporter(),
     fileSharer: createFakeFileSharer(),
     weatherSource: { fetchGrid: jest.fn().mockRejectedValue(new Error('The test has no network')) },
+    alertScheduler: createRecordingAlertScheduler(clock),
     systemUi: {
       requestConfirmation: jest.fn(async () => true),
       openSettings: jest.fn(async () => {}),

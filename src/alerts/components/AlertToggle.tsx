@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsAllowed } from '@/billing/entitlementStore';
+import { openPaywall } from '@/billing/openPaywall';
+import { useServices } from '@/services/services';
+import { type Settings, useSettings } from '@/settings/settingsStore';
+import type { Target } from '@/spots/targets';
+import { MINUTE_MS } from '@/time/durations';
+import { formatDuration } from '@/time/formatTime';
+import { ListRow } from '@/ui/ListRow';
+import { SwitchRow } from '@/ui/SwitchRow';
+
+import { setAlertEnabled } from '../setAlertEnabled';
+import { NotificationNotice } from './NotificationNotice';
+
+function formatCoverage(settings: Settings, areWindAlertsAllowed: boolean): string {
+  const leadText = formatDuration(settings.slackLeadMin * MINUTE_MS);
+  const slackText = settings.areSlackAlertsDaylightOnly ? 'daylight slack' : 'slack';
+  const hasWindAlerts = areWindAlertsAllowed && settings.areWindAlertsEnabled;
+  return `${leadText} before each ${slackText}${hasWindAlerts ? ', and for wind against current' : ''}`;
+}
+
+/** One row of a `RowGroup` that turns a site's or spot's recurring alerts on and off. */
+export function AlertToggle({ target }: { target: Target }): ReactElement {
+  const services = useServices();
+  const settings = useSettings();
+  const isAllowed = useIsAllowed('slackAlerts');
+  const areWindAlertsAllowed = useIsAllowed('windAlerts');
+
+  if (!isAllowed) {
+    return (
+      <ListRow
+        icon="lock-closed"
+        title="Alerts"
+        subtitle="Get an alert before each slack with Currents"
+        onPress={() => openPaywall('slackAlerts')}
+      />
+    );
+  }
+  return (
+    <View>
+      <SwitchRow
+        icon="notifications"
+        title="Alerts"
+        subtitle={formatCoverage(settings, areWindAlertsAllowed)}
+        isOn={target.isAlertEnabled}
+        onChange={(isOn) => void setAlertEnabled(services, target.id, isOn)}
+      />
+      <NotificationNotice isAlertExpected={target.isAlertEnabled} style={styles.notice} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: 10, paddingBottom: 10 } });

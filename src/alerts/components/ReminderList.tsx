@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { useNowMs } from '@/services/clockStore';
+import { useTargets } from '@/spots/targets';
+import { useStoredValue } from '@/storage/useStoredValue';
+import { formatDateTime } from '@/time/formatTime';
+import { IconButton } from '@/ui/IconButton';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+
+import { remindersRecord, removeReminder } from '../reminderStore';
+
+export function ReminderList(): ReactElement | null {
+  const nowMs = useNowMs();
+  const targets = useTargets();
+  const rows = useStoredValue(remindersRecord)
+    .flatMap(({ targetId, slackTimeMs }) => {
+      const target = targets.find(({ id }) => id === targetId);
+      return target ? [{ target, slackTimeMs }] : [];
+    })
+    .sort((first, second) => first.slackTimeMs - second.slackTimeMs);
+  if (rows.length === 0) return null;
+
+  return (
+    <RowGroup title="Reminders">
+      {rows.map(({ target, slackTimeMs }) => {
+        const timeText = formatDateTime(slackTimeMs, nowMs);
+        return (
+          <ListRow
+            key={`${target.id} ${slackTimeMs}`}
+            title={target.name}
+            subtitle={`Slack ${timeText}`}
+            trailing={
+              <IconButton
+                icon="close"
+                label={`Cancel reminder for ${target.name}, ${timeText}`}
+                background="fill"
+                onPress={() => void removeReminder(target.id, slackTimeMs)}
+              />
+            }
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,98 @@
+import { getTier } from '@/billing/entitlementStore';
+import type { AlertScheduler } from '@/services/alertScheduler';
+import type { Services } from '@/services/services';
+import { getTidalModel } from '@/services/tidalModelStore';
+import { settingsRecord } from '@/settings/settingsStore';
+import { getTargets } from '@/spots/targets';
+import { isSunUp } from '@/time/daylight';
+import { SECOND_MS } from '@/time/durations';
+import { getForecastGrid } from '@/weather/forecastStore';
+
+import type { AlertPlan, PlannedAlert } from './alertPlan';
+import { alertStore, publishAlertPlan, rereadAlertPermission } from './alertStore';
+import { getAlertId, toScheduledAlert } from './alertText';
+import { announcedEpisodesRecord, recordAnnouncedEpisodes } from './announcedEpisodeStore';
+import { planAlerts } from './planAlerts';
+import { remindersRecord, updateReminders } from './reminderStore';
+import { runSteps } from './runSteps';
+
+const EMPTY_PLAN: AlertPlan = { alerts: [], lastRecurringAlert: null };
+/** A pending alert this close to its time is left alone, or it could be shown twice. */
+const DELIVERY_MARGIN_MS = 5 * SECOND_MS;
+
+function createPlan(nowMs: number): Promise<AlertPlan> {
+  return runSteps(
+    planAlerts({
+      model: getTidalModel(),
+      targets: getTargets(),
+      settings: settingsRecord.state.value,
+      tier: getTier(),
+      grid: getForecastGrid(),
+      reminders: remindersRecord.state.value,
+      announcedEpisodes: announcedEpisodesRecord.state.value,
+      nowMs,
+      isSunUp,
+    }),
+  );
+}
+
+/** Android may deliver an alert late. One that is due keeps its place until its event. */
+function listOverdueAlerts(nowMs: number): PlannedAlert[] {
+  return (alertStore.plan?.alerts ?? []).filter(
+    ({ fireAtMs, eventTimeMs }) => fireAtMs <= nowMs && eventTimeMs > nowMs,
+  );
+}
+
+async function cancelOtherAlerts(
+  scheduler: AlertScheduler,
+  pendingIds: string[],
+  keptAlerts: PlannedAlert[],
+): Promise<void> {
+  const keptIds = new Set(keptAlerts.map(getAlertId));
+  const obsoleteIds = pendingIds.filter((id) => !keptIds.has(id));
+  if (obsoleteIds.length === 0) return;
+  if (obsoleteIds.length === pendingIds.length) await scheduler.cancelAllAlerts();
+  else await Promise.all(obsoleteIds.map((id) => scheduler.cancelAlert(id)));
+}
+
+/**
+ * Makes the system's pending alerts equal the plan. Unchanged alerts are scheduled again under the
+ * same id, because Android drops its alarms on a force stop and fixes their exactness when set.
+ */
+async function applyPlan(services: Services, plan: AlertPlan, nowMs: number): Promise<void> {
+  const { alertScheduler, clock } = services;
+  const pendingIds = await alertScheduler.getPendingAlertIds();
+  const knownIds = new Set([...pendingIds, ...(alertStore.plan?.alerts ?? []).map(getAlertId)]);
+  await cancelOtherAlerts(alertScheduler, pendingIds, [
+    ...plan.alerts,
+    ...listOverdueAlerts(nowMs),
+  ]);
+
+  const scheduledAlerts: PlannedAlert[] = [];
+  try {
+    for (const alert of plan.alerts) {
+      const notification = toScheduledAlert(alert, plan, settingsRecord.state.value.speedUnit);
+      const isBeingDelivered =
+        knownIds.has(notification.id) && alert.fireAtMs < clock.getTimeMs() + DELIVERY_MARGIN_MS;
+      if (!isBeingDelivered) await alertScheduler.scheduleAlert(notification);
+      scheduledAlerts.push(alert);
+    }
+  } finally {
+    await recordAnnouncedEpisodes(scheduledAlerts, nowMs);
+  }
+}
+
+/** Never rejects: a failure is shown on the screens. Calls must not overlap. */
+export async function rescheduleAlerts(services: Services): Promise<void> {
+  try {
+    await rereadAlertPermission(services);
+    const nowMs = services.clock.getTimeMs();
+    await updateReminders(settingsRecord.state.value.slackLeadMin, nowMs);
+    const plan = alertStore.permission === 'granted' ? await createPlan(nowMs) : EMPTY_PLAN;
+    await applyPlan(services, plan, nowMs);
+    publishAlertPlan(plan);
+    alertStore.hasFailed = false;
+  } catch {
+    alertStore.hasFailed = true;
+  }
+}
