@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'geolib',
   'gifted-charts-core',
   'nanoid',
+  'quick-lru',
   'suncalc',
 ].join('|');
 
