@@ -13,15 +13,21 @@ export interface GpxPoint {
   position: Position | null;
 }
 
-/** An element with neither attributes nor children is parsed as its text. */
-type XmlElement = string | { [key: string]: XmlElement | XmlElement[] | undefined };
+/** A node in the parser's ordered format: `{ [localName]: children, ':@': attributes }`, or text. */
+type XmlNode = Partial<Record<'gpx' | 'wpt' | 'rte' | 'rtept' | 'name', XmlNode[]>> & {
+  ':@'?: { lat?: string; lon?: string };
+  '#text'?: string;
+};
 
 const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+/** Each line break between tags would cost the parser a text node. */
+const INDENTATION_PATTERN = />[\r\n]\s*</g;
 
 // The parser's defaults bound entity expansion and refuse nesting deeper than 100 elements.
 const parser = new XMLParser({
+  preserveOrder: true,
   ignoreAttributes: false,
-  attributeNamePrefix: '@',
+  attributeNamePrefix: '',
   removeNSPrefix: true,
   parseTagValue: false,
   htmlEntities: true,
@@ -31,49 +37,38 @@ const parser = new XMLParser({
   stopNodes: ['gpx.trk', '*.extensions'],
 });
 
-function createUnreadableError(): GpxError {
-  return new GpxError(
-    'Not a readable GPX file.',
-    'It may be another kind of file, or cut short. Export it again as GPX.',
-  );
-}
-
-function getChildren(element: XmlElement, key: string): XmlElement[] {
-  const children = typeof element === 'string' ? undefined : element[key];
-  return children === undefined ? [] : Array.isArray(children) ? children : [children];
-}
-
-function getChildText(element: XmlElement, key: string): string {
-  const [child = ''] = getChildren(element, key);
-  return typeof child === 'string' ? child : getChildText(child, '#text');
-}
-
-function parseRootElement(text: string): XmlElement | undefined {
+/** Returns the children of the root `gpx` element, or undefined when `text` is not GPX. */
+function parseGpxChildren(text: string): XmlNode[] | undefined {
   // The parser alone accepts plain text and truncated files.
   if (XMLValidator.validate(text) !== true) return undefined;
   try {
-    return getChildren(parser.parse(text) as XmlElement, 'gpx')[0];
+    return (parser.parse(text) as XmlNode[]).find((node) => node.gpx)?.gpx;
   } catch {
     return undefined;
   }
 }
 
-function findPointElements(root: XmlElement): XmlElement[] {
-  const waypoints = getChildren(root, 'wpt');
+function findPointNodes(gpxChildren: XmlNode[]): XmlNode[] {
+  const waypoints = gpxChildren.filter((node) => node.wpt);
   if (waypoints.length > 0) return waypoints;
-  return getChildren(root, 'rte').flatMap((route) => getChildren(route, 'rtept'));
+  return gpxChildren.flatMap((node) => node.rte ?? []).filter((node) => node.rtept);
 }
 
-function readCoordinate(element: XmlElement, key: string, maxDeg: number): number | null {
-  const text = getChildText(element, key).trim();
+function readCoordinate(attribute: string | undefined, maxDeg: number): number | null {
+  const text = attribute?.trim() ?? '';
   return NUMBER_PATTERN.test(text) && Math.abs(Number(text)) <= maxDeg ? Number(text) : null;
 }
 
-function readPoint(element: XmlElement, index: number): GpxPoint {
-  const lat = readCoordinate(element, '@lat', 90);
-  const lon = readCoordinate(element, '@lon', 180);
+function readName(pointNode: XmlNode): string {
+  const nameChildren = (pointNode.wpt ?? pointNode.rtept)?.find((node) => node.name)?.name ?? [];
+  return truncateName(cleanName(nameChildren.map((node) => node['#text'] ?? '').join('')));
+}
+
+function readPoint(node: XmlNode, index: number): GpxPoint {
+  const lat = readCoordinate(node[':@']?.lat, 90);
+  const lon = readCoordinate(node[':@']?.lon, 180);
   return {
-    name: truncateName(cleanName(getChildText(element, 'name'))) || `Waypoint ${index + 1}`,
+    name: readName(node) || `Waypoint ${index + 1}`,
     position: lat === null || lon === null ? null : { lat, lon },
   };
 }
@@ -85,12 +80,17 @@ function readPoint(element: XmlElement, index: number): GpxPoint {
 export function readGpxPoints(bytes: Uint8Array): GpxPoint[] {
   checkGpxSize(bytes.length);
   const text = legacyHookDecode(bytes, getEncoding(bytes, { defaultEncoding: 'utf-8' }));
-  const root = parseRootElement(text.trim());
-  if (root === undefined) throw createUnreadableError();
+  const gpxChildren = parseGpxChildren(text.trim().replace(INDENTATION_PATTERN, '><'));
+  if (!gpxChildren) {
+    throw new GpxError(
+      'Not a readable GPX file.',
+      'It may be another kind of file, or cut short. Export it again as GPX.',
+    );
+  }
 
-  const elements = findPointElements(root);
-  checkGpxPointCount(elements.length);
-  const points = elements.map(readPoint);
+  const pointNodes = findPointNodes(gpxChildren);
+  checkGpxPointCount(pointNodes.length);
+  const points = pointNodes.map(readPoint);
   if (points.every(({ position }) => position === null)) {
     throw new GpxError(
       'No point in this file has a valid position.',

@@ -25,3 +25,9 @@ export function updateFollowState(targetId: string, changes: FollowState): Promi
     [targetId]: { ...states[targetId], ...changes },
   }));
 }
+
+export function removeFollowStates(targetIds: ReadonlySet<string>): Promise<boolean> {
+  return followRecord.save((states) =>
+    Object.fromEntries(Object.entries(states).filter(([id]) => !targetIds.has(id))),
+  );
+}

@@ -2,6 +2,12 @@ import { z } from 'zod';
 
 import { createStoredRecord } from '@/storage/storedRecord';
 
+/**
+ * All spots share one AsyncStorage entry, which Android cannot read beyond 2 MB. A spot takes at
+ * most 315 bytes, with a name of 40 four-byte characters and rounded coordinates.
+ */
+export const MAX_SPOT_COUNT = 6000;
+
 const spotSchema = z.object({
   id: z.string(),
   name: z.string(),

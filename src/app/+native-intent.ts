@@ -1,0 +1,1 @@
+export { redirectIncomingUrl as redirectSystemPath } from '@/spots/incomingFiles';

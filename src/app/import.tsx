@@ -1,0 +1,1 @@
+export { ImportSheet as default } from '@/spots/components/ImportSheet';

@@ -1,0 +1,1 @@
+export { SpotEditSheet as default } from '@/spots/components/SpotEditSheet';

@@ -1,0 +1,1 @@
+export { SpotsSheet as default } from '@/spots/components/SpotsSheet';
