@@ -9,7 +9,10 @@ import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 const RANGE_STEP_MS = 30 * MINUTE_MS;
 const HISTORY_MS = 2 * HOUR_MS;
 const FULL_RANGE_MS = 15 * HOUR_MS;
-const INTERVAL_COUNT = 45;
+/** A range that ends early starts earlier, so that it shows the shape of a whole stream. */
+const MIN_RANGE_MS = 8 * HOUR_MS;
+const MIN_INTERVAL_COUNT = 45;
+const MAX_STEP_MS = 30 * MINUTE_MS;
 
 export interface CardCurve extends TimeSpan {
   signedSpeedsMps: number[];
@@ -23,10 +26,9 @@ export function getCardCurveRange(
   isDayCurveAllowed: boolean,
 ): TimeSpan {
   const startTimeMs = Math.floor(nowMs / RANGE_STEP_MS) * RANGE_STEP_MS - HISTORY_MS;
-  const endTimeMs = isDayCurveAllowed
-    ? startTimeMs + FULL_RANGE_MS
-    : Math.max(nowMs, slack?.window?.endTimeMs ?? slack?.timeMs ?? nowMs);
-  return { startTimeMs, endTimeMs };
+  if (isDayCurveAllowed) return { startTimeMs, endTimeMs: startTimeMs + FULL_RANGE_MS };
+  const endTimeMs = Math.max(nowMs, slack?.window?.endTimeMs ?? slack?.timeMs ?? nowMs);
+  return { startTimeMs: Math.min(startTimeMs, endTimeMs - MIN_RANGE_MS), endTimeMs };
 }
 
 export function createCardCurve(
@@ -34,7 +36,10 @@ export function createCardCurve(
   { startTimeMs, endTimeMs }: TimeSpan,
   limitMps: number,
 ): CardCurve {
-  const stepMs = Math.ceil((endTimeMs - startTimeMs) / INTERVAL_COUNT);
+  const durationMs = endTimeMs - startTimeMs;
+  const stepMs = Math.ceil(
+    durationMs / Math.max(MIN_INTERVAL_COUNT, Math.ceil(durationMs / MAX_STEP_MS)),
+  );
   const samples = sampleCurrentCurve(point, startTimeMs, endTimeMs, stepMs);
   return {
     startTimeMs,

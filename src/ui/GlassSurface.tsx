@@ -22,12 +22,17 @@ export function GlassSurface({ style, ...viewProps }: ViewProps): ReactElement {
   return (
     <View
       {...viewProps}
-      style={[styles.surface, styles.shadow, { backgroundColor: palette.floating }, style]}
+      style={[
+        styles.surface,
+        styles.shadow,
+        { backgroundColor: palette.floating, outlineColor: palette.floatingEdge },
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   surface: { borderRadius: RADII.floating },
-  shadow: { boxShadow: '0 3px 14px rgba(4, 20, 36, 0.2)' },
+  shadow: { boxShadow: '0 3px 14px rgba(4, 20, 36, 0.2)', outlineWidth: 1, outlineStyle: 'solid' },
 });

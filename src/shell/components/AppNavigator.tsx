@@ -8,9 +8,9 @@ import {
 import { type ReactElement, useEffect } from 'react';
 
 import { useServices } from '@/services/services';
+import { getSheetLayout } from '@/ui/sheetLayouts';
 import { RADII, useAppColorScheme, usePalette } from '@/ui/theme';
 
-import { getSheetLayout } from '../sheetLayouts';
 import { startAppTasks } from '../startAppTasks';
 
 export function AppNavigator(): ReactElement {

@@ -1,0 +1,1 @@
+export { MapTimeScreen as default } from '@/map/components/MapTimeScreen';
