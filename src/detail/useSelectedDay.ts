@@ -8,7 +8,7 @@ import { type CalendarDate, floorToMinute, getCalendarDate } from '@/time/melbou
 const FIRST_DATE = '2000-01-01';
 const LAST_DATE = '2099-12-31';
 
-const timeParameterSchema = z.coerce
+export const timeParameterSchema = z.coerce
   .number()
   .min(Date.parse(FIRST_DATE))
   .max(Date.parse(LAST_DATE))

@@ -1,6 +1,7 @@
 import { loadAlertState } from '@/alerts/alertStore';
 import { entitlementRecord } from '@/billing/entitlementStore';
 import { cameraRecord, layerChoicesRecord } from '@/map/mapViewStore';
+import { filtersRecord } from '@/planner/filterStore';
 import type { Services } from '@/services/services';
 import { loadTidalModel } from '@/services/tidalModelStore';
 import { settingsRecord } from '@/settings/settingsStore';
@@ -21,6 +22,7 @@ export async function loadAppState(services: Services): Promise<void> {
     spotsRecord.load(),
     followRecord.load(),
     tracksRecord.load(),
+    filtersRecord.load(),
     loadFetchTable(services),
     loadForecast(),
     loadAlertState(),

@@ -1,16 +1,16 @@
 /**
  * Calls `visit` for each item, and returns to the event loop after every `batchSize` items so
- * that input and rendering continue during a long computation.
+ * that input and rendering continue during a long computation. Resolves early if `signal` aborts.
  */
 export async function forEachYielding<Item>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   batchSize: number,
   visit: (item: Item) => void,
+  signal?: AbortSignal,
 ): Promise<void> {
-  let visitedCount = 0;
-  for (const item of items) {
-    visit(item);
-    visitedCount += 1;
-    if (visitedCount % batchSize === 0) await new Promise((resolve) => setTimeout(resolve));
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (signal?.aborted) return;
+    items.slice(startIndex, startIndex + batchSize).forEach((item) => visit(item));
   }
 }

@@ -48,10 +48,15 @@ export function formatWeekday(date: CalendarDate): string {
   return format(parseISO(date), 'EEE');
 }
 
+/** "Sat 9 Jan 2027" */
+export function formatDateWithYear(date: CalendarDate): string {
+  return format(parseISO(date), 'EEE d MMM yyyy');
+}
+
 /** "Sat 9 Jan", with the year when `today` is given and falls in another year. */
 export function formatDate(date: CalendarDate, today: CalendarDate = date): string {
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(date), isSameYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return isSameYear ? format(parseISO(date), 'EEE d MMM') : formatDateWithYear(date);
 }
 
 /** "Today, Sat 9 Jan", "Tomorrow, Sun 10 Jan" or "Mon 11 Jan". */

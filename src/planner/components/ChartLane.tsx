@@ -1,0 +1,147 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getPredictionPoint, NO_CURRENT_DATA_MESSAGE } from '@/prediction/predictionPoint';
+import { getTidalModel } from '@/services/tidalModelStore';
+import { formatForSpeech, formatUncertainty, formatWindowRange } from '@/slack/slackText';
+import { formatTime } from '@/time/formatTime';
+import { AppText } from '@/ui/AppText';
+import { MIN_TOUCH_SIZE, usePalette } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import type { WindowFilters } from '../filterStore';
+import { openSiteAtTime } from '../openSiteAtTime';
+import { getSpanFraction, type PlanDay } from '../planDay';
+import { type PlannedWindow, planWindows, type TargetPlan } from '../plannedWindows';
+import { CHART_INSET } from './ChartAxis';
+import { DayBackdrop } from './DayBackdrop';
+import { LanePlot, PLOT_HEIGHT } from './LanePlot';
+
+const TIME_LABEL_WIDTH = 64;
+
+interface ChartLaneProps {
+  plan: TargetPlan;
+  day: PlanDay;
+  filters: WindowFilters;
+  width: number;
+  /** A short chart has room for the time of each turn. */
+  hasTimeLabels: boolean;
+}
+
+function getCentredLeft(centreX: number, elementWidth: number, width: number): number {
+  return Math.max(0, Math.min(width - elementWidth, centreX - elementWidth / 2));
+}
+
+function WindowButton({
+  window,
+  day,
+  width,
+}: {
+  window: PlannedWindow;
+  day: PlanDay;
+  width: number;
+}): ReactElement {
+  const startX = getSpanFraction(day, window.span.startTimeMs) * width;
+  const endX = getSpanFraction(day, window.span.endTimeMs) * width;
+  const buttonWidth = Math.max(MIN_TOUCH_SIZE, endX - startX);
+  return (
+    <Touchable
+      aria-label={formatForSpeech(
+        `${window.target.name}, ${formatWindowRange(window.edges, day.startTimeMs)}`,
+      )}
+      onPress={() => openSiteAtTime(window.target.id, window.timeMs)}
+      style={[
+        styles.windowButton,
+        { left: getCentredLeft((startX + endX) / 2, buttonWidth, width), width: buttonWidth },
+      ]}
+    />
+  );
+}
+
+/** One site's day. A press on a window opens that time, and elsewhere the site at noon. */
+export const ChartLane = memo(function ChartLane({
+  plan,
+  day,
+  filters,
+  width,
+  hasTimeLabels,
+}: ChartLaneProps): ReactElement {
+  const { target } = plan;
+  const backgroundColor = usePalette().card;
+  const point = getPredictionPoint(getTidalModel(), target);
+  const windows = useMemo(() => planWindows(plan, day, filters), [plan, day, filters]);
+  const labelledWindows = windows.filter(
+    ({ isMatch, isLong }) => hasTimeLabels && isMatch && !isLong,
+  );
+  const uncertaintyText = point && formatUncertainty(point.confidence);
+  const note = point ? (windows.length > 0 ? uncertaintyText : 'No window') : null;
+
+  return (
+    <View style={{ backgroundColor }}>
+      <DayBackdrop day={day} />
+      <Touchable
+        aria-label={formatForSpeech(`${target.name}, ${note ?? NO_CURRENT_DATA_MESSAGE}`)}
+        onPress={() => openSiteAtTime(target.id, (day.startTimeMs + day.endTimeMs) / 2)}
+        style={styles.lane}
+      >
+        <View style={styles.heading}>
+          <AppText variant="caption" isBold numberOfLines={1} style={styles.name}>
+            {target.name}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {note}
+          </AppText>
+        </View>
+        <View style={styles.plot}>
+          {point ? (
+            width > 0 && <LanePlot point={point} day={day} windows={windows} width={width} />
+          ) : (
+            <AppText variant="caption" color="secondaryText" style={styles.noData}>
+              {NO_CURRENT_DATA_MESSAGE}
+            </AppText>
+          )}
+        </View>
+        {labelledWindows.length > 0 && (
+          <View style={styles.timeLabels}>
+            {labelledWindows.map(({ timeMs }) => (
+              <AppText
+                key={timeMs}
+                variant="caption"
+                color="slack"
+                isBold
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+                style={[
+                  styles.timeLabel,
+                  {
+                    left: getCentredLeft(
+                      getSpanFraction(day, timeMs) * width,
+                      TIME_LABEL_WIDTH,
+                      width,
+                    ),
+                  },
+                ]}
+              >
+                {formatTime(timeMs)}
+              </AppText>
+            ))}
+          </View>
+        )}
+      </Touchable>
+      {windows.map((window) => (
+        <WindowButton key={window.span.startTimeMs} window={window} day={day} width={width} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  lane: { gap: 2, paddingVertical: 4 },
+  heading: { flexDirection: 'row', gap: 8, paddingHorizontal: CHART_INSET },
+  name: { flex: 1 },
+  plot: { minHeight: PLOT_HEIGHT },
+  noData: { paddingHorizontal: CHART_INSET },
+  timeLabels: { height: 20 },
+  timeLabel: { position: 'absolute', width: TIME_LABEL_WIDTH, textAlign: 'center' },
+  windowButton: { position: 'absolute', top: 0, bottom: 0 },
+});

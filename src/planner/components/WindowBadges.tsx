@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isUncertaintyLongerThanWindow, type SlackConfidence } from '@/prediction/confidence';
+import type { WindowEdges } from '@/slack/roundWindow';
+import { formatWindowDuration } from '@/slack/slackText';
+import type { Daylight } from '@/time/daylight';
+import { Badge } from '@/ui/Badge';
+
+import { formatDarkness } from '../windowText';
+
+interface WindowBadgesProps {
+  edges: WindowEdges;
+  daylight: Daylight;
+  confidence: SlackConfidence;
+}
+
+export function WindowBadges({ edges, daylight, confidence }: WindowBadgesProps): ReactElement {
+  const darknessText = formatDarkness(edges, daylight);
+  return (
+    <View style={styles.badges}>
+      <Badge label={formatWindowDuration(edges)} color="slack" icon="timer-outline" />
+      {darknessText && <Badge label={darknessText} icon="moon" />}
+      {isUncertaintyLongerThanWindow(confidence, edges) && (
+        <Badge label="May be out by more than it lasts" color="warning" icon="warning" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: 4 },
+});

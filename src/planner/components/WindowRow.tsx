@@ -1,0 +1,86 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useHasReminder } from '@/alerts/reminderStore';
+import { openSlackWindow } from '@/detail/openSlackWindow';
+import { getPredictionPoint } from '@/prediction/predictionPoint';
+import { getTidalModel } from '@/services/tidalModelStore';
+import {
+  formatSlackType,
+  formatSlackWindow,
+  formatUncertainty,
+  formatWindowRange,
+} from '@/slack/slackText';
+import { formatTime } from '@/time/formatTime';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { IconButton } from '@/ui/IconButton';
+import { GUTTER, MIN_TOUCH_SIZE } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { WindowForecast } from '@/weather/components/WindowForecast';
+
+import { openSiteAtTime } from '../openSiteAtTime';
+import type { PlanDay } from '../planDay';
+import type { PlannedWindow } from '../plannedWindows';
+import { WindowBadges } from './WindowBadges';
+
+export const WindowRow = memo(function WindowRow({
+  window,
+  day,
+}: {
+  window: PlannedWindow;
+  day: PlanDay;
+}): ReactElement | null {
+  const { target, slack, edges, timeMs, isLong } = window;
+  const point = getPredictionPoint(getTidalModel(), target);
+  const hasReminder = useHasReminder(target.id, timeMs);
+  if (!point) return null;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => openSiteAtTime(target.id, timeMs)} style={styles.row}>
+        <View style={styles.heading}>
+          <AppText isBold>{target.name}</AppText>
+          <View style={styles.line}>
+            <AppText variant={isLong ? 'body' : 'title'}>
+              {slack && !isLong
+                ? formatTime(slack.timeMs)
+                : formatWindowRange(edges, day.startTimeMs)}
+            </AppText>
+            <AppText variant="secondary" color="secondaryText">
+              {formatUncertainty(point.confidence)}
+            </AppText>
+          </View>
+        </View>
+        {slack && !isLong && <AppText variant="secondary">{formatSlackWindow(slack)}</AppText>}
+        {slack && (
+          <AppText variant="secondary" color="secondaryText">
+            {formatSlackType(slack.type)}
+            {isLong && ` · ${formatTime(slack.timeMs)}`}
+          </AppText>
+        )}
+        <WindowBadges edges={edges} daylight={day} confidence={point.confidence} />
+        {slack && <WindowForecast point={point} slack={slack} />}
+      </Touchable>
+      {slack && (
+        <View style={styles.action}>
+          <IconButton
+            icon={hasReminder ? 'notifications' : 'ellipsis-horizontal'}
+            color="accent"
+            background="sheet"
+            label={`Remind or share: ${target.name}, ${formatTime(slack.timeMs)}${hasReminder ? ', reminder set' : ''}`}
+            onPress={() => openSlackWindow(target.id, slack)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginTop: 8 },
+  row: { gap: 2, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  heading: { paddingRight: MIN_TOUCH_SIZE },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  action: { position: 'absolute', top: 10, right: 10 },
+});

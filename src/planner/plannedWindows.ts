@@ -1,0 +1,95 @@
+import type { Slack } from '@/prediction/slacks';
+import type { TimeSpan } from '@/prediction/timeSpan';
+import { getWindowDurationMs, type WindowEdges } from '@/slack/roundWindow';
+import type { Target } from '@/spots/targets';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+
+import type { DaySpan } from './daySpans';
+import type { WindowFilters } from './filterStore';
+import { isInDaylight, type PlanDay } from './planDay';
+
+/** Beyond this, the time of the turn no longer decides when to go. */
+export const LONG_WINDOW_MS = 3 * HOUR_MS;
+
+export interface TargetPlan {
+  target: Target;
+  /** Null where there is no current data. */
+  spans: DaySpan[] | null;
+}
+
+export interface PlannedWindow {
+  target: Target;
+  /** The part of the window within the day. */
+  span: TimeSpan;
+  /** The whole window. */
+  edges: WindowEdges;
+  /** The slack that best fits the filters. Null if none of the window's slacks is in the day. */
+  slack: Slack | null;
+  /** The instant at which Site Detail opens. */
+  timeMs: number;
+  durationMs: number;
+  isLong: boolean;
+  isMatch: boolean;
+}
+
+/** The followed sites and visible followed spots, or every site when none is followed. */
+export function selectPlannedTargets(targets: Target[]): Target[] {
+  const followed = targets.filter(({ isFollowed, isHidden }) => isFollowed && !isHidden);
+  return followed.length > 0 ? followed : targets.filter(({ kind }) => kind === 'site');
+}
+
+/**
+ * A short window is in daylight if its turn is, as for alerts. A long window need only overlap the
+ * daylight, by at least the minimum length.
+ */
+function planWindow(
+  target: Target,
+  span: DaySpan,
+  day: PlanDay,
+  { isDaylightOnly, minLengthMin, turn }: WindowFilters,
+): PlannedWindow {
+  const edges = span.slacks[0]?.window ?? span;
+  const durationMs = getWindowDurationMs(edges);
+  const isLong = durationMs > LONG_WINDOW_MS;
+  const minLengthMs = minLengthMin * MINUTE_MS;
+
+  const turns = span.slacks.filter(({ type }) => turn === 'any' || type === turn);
+  const daylightTurn = turns.find(({ timeMs }) => isInDaylight(day, timeMs));
+  const daylightOverlapMs =
+    Math.min(span.endTimeMs, day.sunsetTimeMs) - Math.max(span.startTimeMs, day.sunriseTimeMs);
+  const isLongInDaylight = isLong && daylightOverlapMs > 0 && daylightOverlapMs >= minLengthMs;
+  const hasTurn = isDaylightOnly ? daylightTurn !== undefined : turns.length > 0;
+  const needsNoTurn = turn === 'any' && (isDaylightOnly ? isLongInDaylight : isLong);
+
+  const slack = daylightTurn ?? turns[0] ?? span.slacks[0] ?? null;
+  return {
+    target,
+    span,
+    edges,
+    slack,
+    timeMs: slack?.timeMs ?? Math.round((span.startTimeMs + span.endTimeMs) / 2),
+    durationMs,
+    isLong,
+    isMatch:
+      durationMs >= minLengthMs &&
+      (hasTurn || needsNoTurn) &&
+      (!isDaylightOnly || !isLong || isLongInDaylight),
+  };
+}
+
+/** Every window of one target on `day`, in time order, marked by whether it passes `filters`. */
+export function planWindows(
+  { target, spans }: TargetPlan,
+  day: PlanDay,
+  filters: WindowFilters,
+): PlannedWindow[] {
+  return (spans ?? []).map((span) => planWindow(target, span, day, filters));
+}
+
+export function findMatchingWindows(
+  plans: TargetPlan[],
+  day: PlanDay,
+  filters: WindowFilters,
+): PlannedWindow[] {
+  return plans.flatMap((plan) => planWindows(plan, day, filters)).filter(({ isMatch }) => isMatch);
+}
