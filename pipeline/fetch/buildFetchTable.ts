@@ -26,9 +26,6 @@ const NODE_SPACING_M = 600;
 const RAYS_PER_DIRECTION = 9;
 const RAY_COUNT = FETCH_DIRECTION_COUNT * RAYS_PER_DIRECTION;
 const RAY_SPACING_DEG = 360 / RAY_COUNT;
-/** Water that sees less of the ocean than this is sheltered. The arc fades in up to the second. */
-const SHELTERED_ARC_DEG = 15;
-const EXPOSED_ARC_DEG = 25;
 const UINT8_MAX = 255;
 
 function createAxis(start: number, end: number, step: number): Float64Array {
@@ -46,13 +43,9 @@ function getMean(values: number[]): number {
 }
 
 function findSeaArc(rays: Ray[]): SeaArc {
-  const bearingsDeg = rays.flatMap((ray, index) =>
-    ray.admitsSwell ? getRayBearingDeg(index) : [],
-  );
-  const widthDeg = bearingsDeg.length * RAY_SPACING_DEG;
-  const share = (widthDeg - SHELTERED_ARC_DEG) / (EXPOSED_ARC_DEG - SHELTERED_ARC_DEG);
-  if (share <= 0) return { centreDeg: 0, widthDeg: 0 };
-  return { centreDeg: getMean(bearingsDeg), widthDeg: widthDeg * Math.min(1, share) };
+  const meanShare = getMean(rays.map((ray) => ray.swellShare));
+  const meanMoment = getMean(rays.map((ray, index) => ray.swellShare * getRayBearingDeg(index)));
+  return { centreDeg: meanShare > 0 ? meanMoment / meanShare : 0, widthDeg: 360 * meanShare };
 }
 
 /** Returns the content of `assets/data/fetch.bin`. */

@@ -2,10 +2,9 @@ import {
   type Direction,
   findExtremum,
   type IndexedSeries,
-  listExtrema,
+  collectExtrema,
   SEARCH_REACH_MIN,
 } from '@/prediction/extrema';
-import type { Series } from '@/prediction/harmonicSeries';
 import type { TimeSpan } from '@/prediction/timeSpan';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
@@ -14,7 +13,7 @@ import { MINUTE_MS, SECOND_MS } from '@/time/durations';
  * or below the threshold at `insideMinute` and above it at `outsideMinute`.
  */
 function findCrossingTimeMs(
-  getValue: Series,
+  { getValue, toMagnitude }: IndexedSeries,
   threshold: number,
   insideMinute: number,
   outsideMinute: number,
@@ -26,8 +25,9 @@ function findCrossingTimeMs(
     if (getValue(middle) <= threshold) inside = middle;
     else outside = middle;
   }
-  const insideValue = getValue(inside);
-  const fraction = (threshold - insideValue) / (getValue(outside) - insideValue);
+  const insideMagnitude = toMagnitude(getValue(inside));
+  const fraction =
+    (toMagnitude(threshold) - insideMagnitude) / (toMagnitude(getValue(outside)) - insideMagnitude);
   const timeMs = (inside + (outside - inside) * fraction) * MINUTE_MS;
   return Math.round(timeMs / SECOND_MS) * SECOND_MS;
 }
@@ -46,7 +46,7 @@ export function findExitTimeMs(
   const above = findExtremum(series, originMinute, reachMinute, ({ value }) => value > threshold);
   if (!above && series.getValue(reachMinute) <= threshold) return null;
   // Every extremum before the bracket's end is under the threshold, so it holds one crossing.
-  return findCrossingTimeMs(series.getValue, threshold, originMinute, above?.minute ?? reachMinute);
+  return findCrossingTimeMs(series, threshold, originMinute, above?.minute ?? reachMinute);
 }
 
 /** The spans in which the series is at or below `threshold`, clipped to the range. */
@@ -59,25 +59,27 @@ export function findSpansAtOrBelow(
   const { getValue } = series;
   const firstMinute = Math.floor(startTimeMs / MINUTE_MS);
   const lastMinute = Math.ceil(endTimeMs / MINUTE_MS);
-  const vertices = [
-    ...listExtrema(series, firstMinute + 1, lastMinute),
-    { minute: lastMinute, value: getValue(lastMinute) },
-  ];
-
-  const spans: TimeSpan[] = [];
   let previousMinute = firstMinute;
   let openedTimeMs = getValue(firstMinute) <= threshold ? startTimeMs : null;
-  for (const { minute, value } of vertices) {
+
+  /** Steps to the end of a monotonic stretch, and returns the span that closes in it, if any. */
+  function advanceTo({ minute, value }: { minute: number; value: number }): TimeSpan | null {
+    let closedSpan: TimeSpan | null = null;
     if (openedTimeMs === null && value <= threshold) {
-      const crossingTimeMs = findCrossingTimeMs(getValue, threshold, minute, previousMinute);
+      const crossingTimeMs = findCrossingTimeMs(series, threshold, minute, previousMinute);
       openedTimeMs = Math.max(startTimeMs, crossingTimeMs);
     } else if (openedTimeMs !== null && value > threshold) {
-      const crossingTimeMs = findCrossingTimeMs(getValue, threshold, previousMinute, minute);
-      spans.push({ startTimeMs: openedTimeMs, endTimeMs: Math.min(endTimeMs, crossingTimeMs) });
+      const crossingTimeMs = findCrossingTimeMs(series, threshold, previousMinute, minute);
+      closedSpan = { startTimeMs: openedTimeMs, endTimeMs: Math.min(endTimeMs, crossingTimeMs) };
       openedTimeMs = null;
     }
     previousMinute = minute;
+    return closedSpan;
   }
+
+  const spans = collectExtrema(series, firstMinute + 1, lastMinute, advanceTo);
+  const lastSpan = advanceTo({ minute: lastMinute, value: getValue(lastMinute) });
+  if (lastSpan) spans.push(lastSpan);
   if (openedTimeMs !== null) spans.push({ startTimeMs: openedTimeMs, endTimeMs });
   return spans.filter((span) => span.endTimeMs > span.startTimeMs);
 }

@@ -4,8 +4,8 @@ import { memoiseRecent } from '@/prediction/memoise';
 
 const SCAN_STEP_MIN = 10;
 /** Extrema are found and cached in blocks at fixed times, so no result depends on the query. */
-const BLOCK_LENGTH_MIN = 180;
-const CACHED_BLOCK_COUNT = 80;
+const BLOCK_LENGTH_MIN = 360;
+const CACHED_BLOCK_COUNT = 48;
 /** How far a search looks to either side of an extremum: one semidiurnal cycle. */
 export const SEARCH_REACH_MIN = 12 * 60;
 
@@ -20,24 +20,33 @@ export type Direction = 1 | -1;
 
 export interface IndexedSeries {
   getValue: Series;
+  /** Converts a value to the physical quantity, such as a squared speed to a speed. */
+  toMagnitude: (value: number) => number;
   getBlockExtrema: (block: number) => readonly Extremum[];
+}
+
+/**
+ * Whether the slope can reach zero in or just beside an interval, given the change over that
+ * interval and its two neighbours. The cubic through those samples has a slope within 0.3·|trend|
+ * + 0.14·|bend| of `change` there; the bound used is wider, for the terms that a cubic omits.
+ */
+function canTurn(previousChange: number, change: number, nextChange: number): boolean {
+  const trend = nextChange - previousChange;
+  const bend = nextChange - 2 * change + previousChange;
+  return change * change <= 0.125 * trend * trend + bend * bend;
 }
 
 function scanBlock(getValue: Series, block: number): Extremum[] {
   const extrema: Extremum[] = [];
   const blockStart = block * BLOCK_LENGTH_MIN;
-  const { abs } = Math;
+  const valueBeforeBlock = getValue(blockStart - SCAN_STEP_MIN);
   let startValue = getValue(blockStart);
   let endValue = getValue(blockStart + SCAN_STEP_MIN);
-  let previousChange = startValue - getValue(blockStart - SCAN_STEP_MIN);
+  let previousChange = startValue - valueBeforeBlock;
   for (let start = blockStart; start < blockStart + BLOCK_LENGTH_MIN; start += SCAN_STEP_MIN) {
     const nextValue = getValue(start + 2 * SCAN_STEP_MIN);
     const change = endValue - startValue;
-    const nextChange = nextValue - endValue;
-    // The slope cannot reach zero in an interval where it exceeds its own variation.
-    const isMonotonic =
-      abs(change) > abs(change - previousChange) && abs(change) > abs(nextChange - change);
-    if (!isMonotonic) {
+    if (canTurn(previousChange, change, nextValue - endValue)) {
       let before = getValue(start - 1);
       let value = startValue;
       for (let minute = start; minute < start + SCAN_STEP_MIN; minute++) {
@@ -56,9 +65,13 @@ function scanBlock(getValue: Series, block: number): Extremum[] {
 }
 
 /** `getValue` must be smooth: index a squared speed, since a speed has a corner at zero. */
-export function indexSeries(getValue: Series): IndexedSeries {
+export function indexSeries(
+  getValue: Series,
+  toMagnitude = (value: number): number => value,
+): IndexedSeries {
   return {
     getValue,
+    toMagnitude,
     getBlockExtrema: memoiseRecent(CACHED_BLOCK_COUNT, (block: number) =>
       scanBlock(getValue, block),
     ),
@@ -108,32 +121,32 @@ export function findNeighbour(
   );
 }
 
-/** All extrema with `startMinute <= minute < endMinute`. */
-export function listExtrema(
+/**
+ * The non-null results of `convert` for the extrema with `startMinute <= minute < endMinute`.
+ * Each is converted as it is found, while the series still holds the knots around it.
+ */
+export function collectExtrema<Result>(
   series: IndexedSeries,
   startMinute: number,
   endMinute: number,
-): Extremum[] {
-  const extrema: Extremum[] = [];
-  if (endMinute <= startMinute) return extrema;
+  convert: (extremum: Extremum) => Result | null,
+): Result[] {
+  const results: Result[] = [];
+  if (endMinute <= startMinute) return results;
   findExtremum(series, startMinute, endMinute, (extremum) => {
-    if (extremum.minute < endMinute) extrema.push(extremum);
+    const result = extremum.minute < endMinute ? convert(extremum) : null;
+    if (result !== null) results.push(result);
     return false;
   });
-  return extrema;
+  return results;
 }
 
 /**
  * Whether the series retreats from `origin` by `prominence` on both sides before it passes it.
- * `toMagnitude` converts the series' values to the unit of `prominence`. Prominent minima and
- * maxima alternate.
+ * Prominent minima and maxima alternate.
  */
-export function isProminent(
-  series: IndexedSeries,
-  origin: Extremum,
-  prominence: number,
-  toMagnitude: (value: number) => number,
-): boolean {
+export function isProminent(series: IndexedSeries, origin: Extremum, prominence: number): boolean {
+  const { toMagnitude } = series;
   const sign = origin.isMaximum ? -1 : 1;
   const magnitude = toMagnitude(origin.value);
   const getRetreat = (value: number): number => sign * (toMagnitude(value) - magnitude);

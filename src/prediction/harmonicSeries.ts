@@ -1,24 +1,23 @@
 /**
- * A harmonic sum as a function of time. The sum is evaluated only every 30 minutes, on a basis
- * that all positions share, and interpolated between those knots. The tide is band-limited, so
- * the result is within 0.01 mm/s of the direct sum at a small fraction of its cost.
+ * A harmonic sum as a function of time, interpolated between knots 30 minutes apart. The tide is
+ * band-limited, so this reproduces the direct sum at a small fraction of its cost.
  */
-import { createHarmonicBasis } from '@/prediction/astronomy';
-import { memoiseByObject, memoiseRecent } from '@/prediction/memoise';
-import { MINUTE_MS } from '@/time/durations';
+import {
+  evaluateKnotBlock,
+  getTimeBasis,
+  KNOT_INTERVAL_MIN,
+  KNOTS_PER_BLOCK,
+} from '@/prediction/harmonicKnots';
 
 /** Maps minutes since the Unix epoch, which may be fractional, to a value. */
 export type Series = (minute: number) => number;
 
-const KNOT_INTERVAL_MIN = 30;
-const STENCIL_SIZE = 12;
+const STENCIL_SIZE = 8;
 /** Stencil knots that precede the interval's own first knot. */
 const LEADING_KNOT_COUNT = STENCIL_SIZE / 2 - 1;
-/** 16 days: a week's plan with its margins, twice over. */
-const CACHED_BASIS_COUNT = 768;
-/** 64 hours. A power of two, so that a knot's slot is its low bits. */
-const RING_SIZE = 128;
-const RING_MASK = RING_SIZE - 1;
+/** The ring buffer holds 64 hours. Its sizes are powers of two, so a slot is an index's low bits. */
+const RING_BLOCK_COUNT = 8;
+const RING_SIZE = RING_BLOCK_COUNT * KNOTS_PER_BLOCK;
 
 function computeLagrangeWeights(offsetMin: number): number[] {
   const abscissa = LEADING_KNOT_COUNT + offsetMin / KNOT_INTERVAL_MIN;
@@ -37,60 +36,57 @@ const WHOLE_MINUTE_WEIGHTS = Array.from({ length: KNOT_INTERVAL_MIN }, (_, offse
   computeLagrangeWeights(offsetMin),
 );
 
-const getKnotBasisFunction = memoiseByObject((constituentNames: readonly string[]) => {
-  const getBasis = createHarmonicBasis(constituentNames);
-  return memoiseRecent(CACHED_BASIS_COUNT, (knot: number) =>
-    getBasis(knot * KNOT_INTERVAL_MIN * MINUTE_MS),
-  );
-});
-
 export function createHarmonicSeries(
   constituentNames: readonly string[],
   terms: readonly number[],
 ): Series {
-  const getKnotBasis = getKnotBasisFunction(constituentNames);
-  // A ring buffer that holds the knots from `firstKnot` up to, but excluding, `endKnot`.
-  const ring = new Array<number>(RING_SIZE).fill(0);
-  let firstKnot = Infinity;
-  let endKnot = -Infinity;
+  const timeBasis = getTimeBasis(constituentNames);
+  // The first slots are repeated after the last, so that a stencil never wraps.
+  const ring = new Array<number>(RING_SIZE + STENCIL_SIZE).fill(0);
+  const storedBlocks = new Array<number>(RING_BLOCK_COUNT).fill(NaN);
+  // Every stencil for a minute in this range is in the ring.
+  let loadedStartMinute = NaN;
+  let loadedEndMinute = NaN;
 
-  function storeKnot(knot: number): void {
-    ring[knot & RING_MASK] = getDotProduct(terms, getKnotBasis(knot));
+  function loadBlock(block: number): void {
+    const blockSlot = block & (RING_BLOCK_COUNT - 1);
+    if (storedBlocks[blockSlot] === block) return;
+    evaluateKnotBlock(timeBasis, terms, block, ring, blockSlot * KNOTS_PER_BLOCK);
+    if (blockSlot === 0) ring.copyWithin(RING_SIZE, 0, STENCIL_SIZE);
+    storedBlocks[blockSlot] = block;
   }
 
-  function loadStencil(stencilStart: number): void {
-    const stencilEnd = stencilStart + STENCIL_SIZE;
-    if (stencilStart > endKnot + STENCIL_SIZE || stencilEnd < firstKnot - STENCIL_SIZE) {
-      firstKnot = stencilStart;
-      endKnot = stencilStart;
-    }
-    while (endKnot < stencilEnd) storeKnot(endKnot++);
-    firstKnot = Math.max(firstKnot, endKnot - RING_SIZE);
-    while (firstKnot > stencilStart) storeKnot(--firstKnot);
-    endKnot = Math.min(endKnot, firstKnot + RING_SIZE);
+  function loadAround(minute: number): void {
+    const firstKnot = Math.floor(minute / KNOT_INTERVAL_MIN) - LEADING_KNOT_COUNT;
+    let firstBlock = Math.floor(firstKnot / KNOTS_PER_BLOCK);
+    let lastBlock = Math.floor((firstKnot + STENCIL_SIZE - 1) / KNOTS_PER_BLOCK);
+    loadBlock(firstBlock);
+    loadBlock(lastBlock);
+    while (storedBlocks[(firstBlock - 1) & (RING_BLOCK_COUNT - 1)] === firstBlock - 1) firstBlock--;
+    while (storedBlocks[(lastBlock + 1) & (RING_BLOCK_COUNT - 1)] === lastBlock + 1) lastBlock++;
+    const endKnot = (lastBlock + 1) * KNOTS_PER_BLOCK;
+    loadedStartMinute = (firstBlock * KNOTS_PER_BLOCK + LEADING_KNOT_COUNT) * KNOT_INTERVAL_MIN;
+    loadedEndMinute = (endKnot - STENCIL_SIZE / 2) * KNOT_INTERVAL_MIN;
   }
 
-  const { floor } = Math;
   return (minute) => {
-    const knot = floor(minute / KNOT_INTERVAL_MIN);
-    const start = knot - LEADING_KNOT_COUNT;
-    if (start < firstKnot || start + STENCIL_SIZE > endKnot) loadStencil(start);
-    const offsetMin = minute - knot * KNOT_INTERVAL_MIN;
+    if (!(minute >= loadedStartMinute && minute < loadedEndMinute)) loadAround(minute);
+    const knotCount = ((minute - loadedStartMinute) / KNOT_INTERVAL_MIN) | 0;
+    const intervalStartMinute = loadedStartMinute + knotCount * KNOT_INTERVAL_MIN;
+    const offsetMin = minute - intervalStartMinute;
     const weights = WHOLE_MINUTE_WEIGHTS[offsetMin] ?? computeLagrangeWeights(offsetMin);
     const values = ring;
-    let sum = 0;
-    for (let index = 0; index < STENCIL_SIZE; index++) {
-      sum += weights[index] * values[(start + index) & RING_MASK];
-    }
-    return sum;
+    const slot = (intervalStartMinute / KNOT_INTERVAL_MIN - LEADING_KNOT_COUNT) & (RING_SIZE - 1);
+    // Unrolled: this is the engine's innermost loop, and Hermes has no JIT.
+    return (
+      weights[0] * values[slot] +
+      weights[1] * values[slot + 1] +
+      weights[2] * values[slot + 2] +
+      weights[3] * values[slot + 3] +
+      weights[4] * values[slot + 4] +
+      weights[5] * values[slot + 5] +
+      weights[6] * values[slot + 6] +
+      weights[7] * values[slot + 7]
+    );
   };
-}
-
-function getDotProduct(terms: readonly number[], basis: ArrayLike<number>): number {
-  const termCount = terms.length;
-  let sum = terms[0];
-  for (let term = 1; term < termCount; term += 2) {
-    sum += terms[term] * basis[term] + terms[term + 1] * basis[term + 1];
-  }
-  return sum;
 }

@@ -5,7 +5,7 @@ import {
   type Extremum,
   findExtremum,
   findNeighbour,
-  listExtrema,
+  collectExtrema,
 } from '@/prediction/extrema';
 import { getFlowSeries, type PredictionPoint } from '@/prediction/predictionPoint';
 import { isProminentSpeed } from '@/prediction/speedExtrema';
@@ -43,9 +43,9 @@ function toPeak(point: PredictionPoint, { minute, value }: Extremum): Peak {
 /** One peak for each flood and each ebb, with `startTimeMs <= timeMs < endTimeMs`. */
 export function findPeaks(point: PredictionPoint, startTimeMs: number, endTimeMs: number): Peak[] {
   const { squaredSpeed } = getFlowSeries(point);
-  return listExtrema(squaredSpeed, startTimeMs / MINUTE_MS, endTimeMs / MINUTE_MS)
-    .filter((extremum) => isStreamPeak(point, extremum))
-    .map((extremum) => toPeak(point, extremum));
+  return collectExtrema(squaredSpeed, startTimeMs / MINUTE_MS, endTimeMs / MINUTE_MS, (extremum) =>
+    isStreamPeak(point, extremum) ? toPeak(point, extremum) : null,
+  );
 }
 
 /** The first peak at or after `timeMs`, or null if there is none within a day. */

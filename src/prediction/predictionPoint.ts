@@ -97,7 +97,7 @@ export const getFlowSeries = memoiseByObject(({ model, weights }: PredictionPoin
       const eastMps = getEastMps(minute);
       const northMps = getNorthMps(minute);
       return eastMps * eastMps + northMps * northMps;
-    }),
+    }, Math.sqrt),
     oscillationRmsMps: Math.hypot(getOscillationRms(eastTerms), getOscillationRms(northTerms)),
   };
 });

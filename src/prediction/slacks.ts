@@ -1,5 +1,10 @@
 import { isDryAt } from '@/prediction/drying';
-import { type Extremum, findExtremum, listExtrema, SEARCH_REACH_MIN } from '@/prediction/extrema';
+import {
+  type Extremum,
+  findExtremum,
+  collectExtrema,
+  SEARCH_REACH_MIN,
+} from '@/prediction/extrema';
 import { getFlowSeries, type PredictionPoint } from '@/prediction/predictionPoint';
 import { containsTime, findWindowAt, type SlackWindow } from '@/prediction/slackWindows';
 import { classifyMinimum, type SlackType } from '@/prediction/speedExtrema';
@@ -64,9 +69,9 @@ export function findSlacks(
   limitMps: number,
 ): Slack[] {
   const { squaredSpeed } = getFlowSeries(point);
-  return listExtrema(squaredSpeed, startTimeMs / MINUTE_MS, endTimeMs / MINUTE_MS)
-    .map((extremum) => toSlack(point, extremum, limitMps))
-    .filter((slack) => slack !== null);
+  return collectExtrema(squaredSpeed, startTimeMs / MINUTE_MS, endTimeMs / MINUTE_MS, (extremum) =>
+    toSlack(point, extremum, limitMps),
+  );
 }
 
 /** The slack to show at `nowMs`: the next one, or one just passed whose window is still open. */

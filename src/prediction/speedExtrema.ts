@@ -15,7 +15,7 @@ export function isProminentSpeed(point: PredictionPoint, extremum: Extremum): bo
   if (result === undefined) {
     const { squaredSpeed, oscillationRmsMps } = getFlowSeries(point);
     const prominenceMps = RELATIVE_PROMINENCE * oscillationRmsMps;
-    result = isProminent(squaredSpeed, extremum, prominenceMps, Math.sqrt);
+    result = isProminent(squaredSpeed, extremum, prominenceMps);
     prominenceCache.set(extremum, result);
   }
   return result;

@@ -1,5 +1,5 @@
 import { createHarmonicBasis } from '@/prediction/astronomy';
-import { isProminent, listExtrema } from '@/prediction/extrema';
+import { isProminent, collectExtrema } from '@/prediction/extrema';
 import { RADIANS_PER_DEGREE, wrapDegrees } from '@/prediction/geometry';
 import { getLevelSeries, type PredictionPoint } from '@/prediction/predictionPoint';
 import { MINUTE_MS } from '@/time/durations';
@@ -36,13 +36,11 @@ export function findTideEvents(
   endTimeMs: number,
 ): TideEvent[] {
   const { height } = getLevelSeries(point);
-  return listExtrema(height, startTimeMs / MINUTE_MS, endTimeMs / MINUTE_MS)
-    .filter((extremum) => isProminent(height, extremum, MIN_TIDE_PROMINENCE_M, (value) => value))
-    .map(({ minute, value, isMaximum }) => ({
-      timeMs: minute * MINUTE_MS,
-      type: isMaximum ? 'high' : 'low',
-      heightM: value,
-    }));
+  return collectExtrema(height, startTimeMs / MINUTE_MS, endTimeMs / MINUTE_MS, (extremum) => {
+    if (!isProminent(height, extremum, MIN_TIDE_PROMINENCE_M)) return null;
+    const { minute, value, isMaximum } = extremum;
+    return { timeMs: minute * MINUTE_MS, type: isMaximum ? 'high' : 'low', heightM: value };
+  });
 }
 
 const SPRING_NEAP_CONSTITUENTS = ['M2', 'S2'];

@@ -1,12 +1,12 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { BOTH_BAYS_BOUNDS, RADIANS_PER_DEGREE } from '@/prediction/geometry';
 import { getGridPosition } from '@/prediction/gridSearch';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { decodeTidalModel, DEPTH_QUALITIES, type DepthQuality } from '@/prediction/tidalModel';
 
 import { encodeTidalModel } from '../../pipeline/encoding/encodeTidalModel';
+import { readBundledTidalModel } from '../../scripts/bundledData';
+
+export { readBundledFetchTable as loadBundledFetchTable } from '../../scripts/bundledData';
 
 /** A mean, and `[amplitude, Greenwich phase in degrees]` for each constituent. */
 export interface Harmonics {
@@ -38,14 +38,10 @@ const DEFAULT_NODE: Required<SyntheticNode> = {
 /** Open water in Port Phillip, far from every site. */
 export const OPEN_WATER = { lat: -38.1, lon: 144.85 };
 
-export function readBundledData(fileName: string) {
-  return readFileSync(path.join(__dirname, '../../assets/data', fileName));
-}
-
 let bundledModel: ReturnType<typeof decodeTidalModel> | undefined;
 
 export function loadBundledTidalModel() {
-  bundledModel ??= decodeTidalModel(readBundledData('currents.bin'));
+  bundledModel ??= readBundledTidalModel();
   return bundledModel;
 }
 

@@ -11,13 +11,15 @@ export const FETCH_UNIT_M = 10;
 export const DEPTH_UNIT_M = 0.25;
 /** The mean depth that code 0 stands for, on the highest drying bank. */
 export const MIN_MEAN_DEPTH_M = -3;
+/** Water that sees no more of the ocean than this is sheltered. */
+const SHELTERED_ARC_DEG = 2;
 
 export interface FetchTable extends NodeGrid {
   /** At `node * FETCH_DIRECTION_COUNT + direction`, in `FETCH_UNIT_M`. */
   fetchCodes: Uint16Array;
   /** Mean depth along the fetch, in `DEPTH_UNIT_M` from `MIN_MEAN_DEPTH_M`. Indexed likewise. */
   meanDepthCodes: Uint8Array;
-  /** For each node, the arc of bearings that is open to the ocean. Width 0 is sheltered. */
+  /** For each node, the arc of bearings that is open to the ocean. */
   seaArcCentresDeg: Uint16Array;
   seaArcWidthsDeg: Uint8Array;
 }
@@ -48,13 +50,13 @@ export function decodeFetchTable(bytes: Uint8Array): FetchTable {
 
 function interpolateSeaArc(table: FetchTable, found: NodeWeights): SeaArc | null {
   const widthDeg = interpolateNodeValues(table.seaArcWidthsDeg, found);
-  if (widthDeg === 0) return null;
+  if (widthDeg <= SHELTERED_ARC_DEG) return null;
   // The ocean lies to the south, so the centres never straddle 0°.
   let moment = 0;
   found.nodes.forEach((node, index) => {
     moment += found.weights[index] * table.seaArcWidthsDeg[node] * table.seaArcCentresDeg[node];
   });
-  return { centreDeg: moment / widthDeg, widthDeg };
+  return { centreDeg: moment / widthDeg, widthDeg: widthDeg - SHELTERED_ARC_DEG };
 }
 
 export function findWaveExposure(
