@@ -37,10 +37,9 @@ export function useMapPage(): MapPage {
   const [readyCount, setReadyCount] = useState(0);
   const [restartCount, setRestartCount] = useState(0);
 
-  const sendMessage = useCallback<SendMessage>(
-    (message) => hostRef.current?.postMessage(JSON.stringify(message)),
-    [],
-  );
+  const sendMessage = useCallback<SendMessage>((message) => {
+    hostRef.current?.postMessage(JSON.stringify(message));
+  }, []);
 
   const receiveText = useCallback((text: string): void => {
     const message = parseOrWarn(text);

@@ -16,3 +16,6 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   storageFaultStore.messages = [];
 });
+
+// Under Node, @exodus/bytes takes the global TextDecoder for Node's, but Expo installs its own.
+globalThis.TextDecoder = jest.requireActual('node:util').TextDecoder;

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSnapshot } from 'valtio';
 
 import { useIsAllowed } from '@/billing/entitlementStore';
@@ -12,6 +11,7 @@ import { MINUTE_MS } from '@/time/durations';
 import { addMapTrackListener, getMapTrackSegments } from '@/tracks/mapTrack';
 import { mapFocusStore } from '@/ui/mapFocusStore';
 import { useAppColorScheme } from '@/ui/theme';
+import { useIsMotionReduced } from '@/ui/useIsMotionReduced';
 import { useForecast } from '@/weather/useForecast';
 
 import { mapMarkerStore, setUserPosition } from '../mapMarkerStore';
@@ -53,7 +53,7 @@ function useLayerSync(send: SendMessage): void {
   const { speedUnit } = useSettings();
   const { fontScale } = useWindowDimensions();
   const colorScheme = useAppColorScheme();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const { grid } = useForecast();
   const allowedGrid = useIsAllowed('weather') ? grid : null;
 
