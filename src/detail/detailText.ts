@@ -19,9 +19,9 @@ const HURRICANE_SITE_ID = 'hurricane-wreck';
 
 export const SPRING_NEAP_TEXTS: Record<SpringNeapPhase, { name: string; meaning: string }> = {
   springs: { name: 'Springs', meaning: 'Bigger tides' },
-  towardsNeaps: { name: 'Towards neaps', meaning: 'Tides getting smaller' },
+  towardsNeaps: { name: 'Towards neaps', meaning: 'Tides shrinking' },
   neaps: { name: 'Neaps', meaning: 'Smaller tides' },
-  towardsSprings: { name: 'Towards springs', meaning: 'Tides getting bigger' },
+  towardsSprings: { name: 'Towards springs', meaning: 'Tides growing' },
 };
 
 /** "12 m deep", "Over 40 m deep" or "Dries 0.6 m (estimated)", at chart datum. */

@@ -1,13 +1,11 @@
-import { BAY_NAMES, type Target } from '@/spots/targets';
+import type { Target } from '@/spots/targets';
 
 export type SlackListRow =
-  { type: 'heading'; id: string; title: string } | { type: 'target'; id: string; target: Target };
+  | { type: 'heading'; id: string; bay: Target['bay'] }
+  | { type: 'target'; id: string; target: Target };
 
-const SECTIONS = [
-  { bay: 'PP', title: BAY_NAMES.PP },
-  { bay: 'WP', title: BAY_NAMES.WP },
-  { bay: null, title: 'Your spots' },
-] as const;
+/** Null is the section of spots. */
+const SECTION_BAYS = ['PP', 'WP', null] as const;
 
 function isListed(target: Target, isFollowedOnly: boolean): boolean {
   if (target.isHidden) return false;
@@ -16,10 +14,10 @@ function isListed(target: Target, isFollowedOnly: boolean): boolean {
 
 /** The sites by bay, then the visible followed spots. Makes no prediction. */
 export function createSlackListRows(targets: Target[], isFollowedOnly: boolean): SlackListRow[] {
-  return SECTIONS.flatMap(({ bay, title }): SlackListRow[] => {
+  return SECTION_BAYS.flatMap((bay): SlackListRow[] => {
     const rows = targets
       .filter((target) => target.bay === bay && isListed(target, isFollowedOnly))
       .map((target): SlackListRow => ({ type: 'target', id: target.id, target }));
-    return rows.length > 0 ? [{ type: 'heading', id: title, title }, ...rows] : [];
+    return rows.length > 0 ? [{ type: 'heading', id: `heading ${bay}`, bay }, ...rows] : [];
   });
 }

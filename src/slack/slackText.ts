@@ -6,13 +6,14 @@ import { MINUTE_MS } from '@/time/durations';
 import { formatDuration, formatTimeRange, formatTimeWithDay } from '@/time/formatTime';
 import { getCalendarDate } from '@/time/melbourneTime';
 import { formatCompassName } from '@/units/direction';
-import { formatSpeed, type SpeedUnit } from '@/units/speed';
+import { convertKnotsToMps, formatSpeed, type SpeedUnit } from '@/units/speed';
 
 import { getWindowDurationMs, roundWindow, type WindowEdges } from './roundWindow';
 
 export const NO_SLACK_MESSAGE = 'No slack in the next 48 h';
 
-const DRY_BANK_MESSAGE = 'Dry at this tide';
+/** Slower water reads as 0.0 kn, and its direction means nothing. */
+const STILL_SPEED_MPS = convertKnotsToMps(0.05);
 const STREAM_VERBS: Record<Stream, string> = { flood: 'Flooding', ebb: 'Ebbing' };
 const SLACK_TYPE_NAMES: Record<SlackType, string> = {
   floodToEbb: 'High → low · ebb begins',
@@ -102,15 +103,26 @@ export function formatConfidence(confidence: SlackConfidence): string {
     : `Modelled, not measured · may be ${duration} out`;
 }
 
+/** False on a dry bank and in still water. */
+export function hasDirection({ speedMps }: Current): boolean {
+  return speedMps >= STILL_SPEED_MPS;
+}
+
+function formatStillness({ isDry }: Current): string {
+  return isDry ? 'Dry at this tide' : 'Almost still';
+}
+
 /** "Ebbing west, easing" */
-export function formatStream({ isDry, stream, directionDeg, trend }: Current): string {
-  if (isDry) return DRY_BANK_MESSAGE;
+export function formatStream(current: Current): string {
+  if (!hasDirection(current)) return formatStillness(current);
+  const { stream, directionDeg, trend } = current;
   return `${STREAM_VERBS[stream]} ${formatCompassName(directionDeg)}, ${trend}`;
 }
 
 /** "Ebbing 4.1 kn" */
-export function formatStreamSpeed({ isDry, stream, speedMps }: Current, unit: SpeedUnit): string {
-  return isDry ? DRY_BANK_MESSAGE : `${STREAM_VERBS[stream]} ${formatSpeed(speedMps, unit)}`;
+export function formatStreamSpeed(current: Current, unit: SpeedUnit): string {
+  if (!hasDirection(current)) return formatStillness(current);
+  return `${STREAM_VERBS[current.stream]} ${formatSpeed(current.speedMps, unit)}`;
 }
 
 /** Replaces the symbols that a screen reader would skip or spell out. */

@@ -9,6 +9,8 @@ import { GUTTER, MAX_CONTENT_WIDTH, usePalette } from './theme';
 
 export interface SheetTitleBarProps {
   title: string;
+  /** The smaller variant suits a long name beside several actions. */
+  titleVariant?: 'title' | 'headline';
   subtitle?: string;
   /** Icon buttons before the close button. */
   actions?: ReactNode;
@@ -19,6 +21,7 @@ export interface SheetTitleBarProps {
 
 export function SheetTitleBar({
   title,
+  titleVariant = 'title',
   subtitle,
   actions,
   toolbar,
@@ -30,7 +33,7 @@ export function SheetTitleBar({
       <View style={styles.content}>
         <View style={styles.row}>
           <View style={styles.titles}>
-            <AppText role="heading" variant="title" numberOfLines={3}>
+            <AppText role="heading" variant={titleVariant} numberOfLines={4}>
               {title}
             </AppText>
             {subtitle && (

@@ -26,7 +26,11 @@ interface CursorReadoutProps {
 }
 
 // Each line keeps its height, so that the plot never moves under the user's finger.
-const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3,
+};
 
 export function CursorReadout({
   point,
@@ -41,7 +45,7 @@ export function CursorReadout({
     <View style={styles.readout}>
       <View style={styles.text}>
         <AppText variant="secondary" color="secondaryText" {...SINGLE_LINE_PROPS}>
-          <AppText isBold>
+          <AppText isBold maxFontSizeMultiplier={SINGLE_LINE_PROPS.maxFontSizeMultiplier}>
             {formatTime(current.timeMs)} · {formatSpeed(current.speedMps, speedUnit)}
           </AppText>
           {` · tide ${formatHeight(heightM)}`}

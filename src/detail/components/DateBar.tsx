@@ -44,7 +44,7 @@ export function DateBar({ selectedDay }: { selectedDay: SelectedDay }): ReactEle
           style={styles.date}
         >
           <Icon name={isAllowed ? 'calendar-outline' : 'lock-closed'} size={17} color="accent" />
-          <AppText isBold style={styles.dateText}>
+          <AppText isBold maxFontSizeMultiplier={1.4} style={styles.dateText}>
             {dateText}
           </AppText>
         </Touchable>

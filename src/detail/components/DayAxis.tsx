@@ -28,11 +28,13 @@ export const DayAxis = memo(function DayAxis({
   const date = getCalendarDate(day.startTimeMs);
   const clockChangeText = formatClockChange(day);
   const ticks = [
-    { timeMs: day.startTimeMs, label: '12 am' },
-    { timeMs: getInstantMs(date, '06:00'), label: '6 am' },
+    { timeMs: getInstantMs(date, '03:00'), label: '3 am' },
+    { timeMs: getInstantMs(date, '06:00'), label: '6' },
+    { timeMs: getInstantMs(date, '09:00'), label: '9' },
     { timeMs: getInstantMs(date, '12:00'), label: 'noon' },
-    { timeMs: getInstantMs(date, '18:00'), label: '6 pm' },
-    { timeMs: day.endTimeMs, label: '12 am' },
+    { timeMs: getInstantMs(date, '15:00'), label: '3' },
+    { timeMs: getInstantMs(date, '18:00'), label: '6' },
+    { timeMs: getInstantMs(date, '21:00'), label: '9 pm' },
   ];
   const legendItems = [
     { label: 'Flood ↑', color: palette.flood },

@@ -112,7 +112,7 @@ export function DayChart({ point, day, daylight, selectedDay }: DayChartProps): 
             style={[
               styles.cursor,
               {
-                backgroundColor: palette.text,
+                backgroundColor: palette.secondaryText,
                 transform: [{ translateX: scale.getX(cursorTimeMs) }],
               },
             ]}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import type { Current } from '@/prediction/current';
+import { hasDirection } from '@/slack/slackText';
 import { AppText } from '@/ui/AppText';
 import { usePalette } from '@/ui/theme';
 
@@ -10,7 +11,7 @@ const SIZE = 84;
 const RADIUS = SIZE / 2;
 /** North has its letter in place of a tick. */
 const TICK_ANGLES_DEG = [45, 90, 135, 180, 225, 270, 315];
-const NEEDLE_PATH = 'M0 -21L12 15L0 8L-12 15Z';
+const NEEDLE_PATH = 'M0 -22L10 17L0 10L-10 17Z';
 
 /** A north-up compass whose needle points where the water goes. */
 export function DirectionDial({ current }: { current: Current }): ReactElement {
@@ -32,7 +33,7 @@ export function DirectionDial({ current }: { current: Current }): ReactElement {
             transform={`rotate(${angleDeg})`}
           />
         ))}
-        {!current.isDry && (
+        {hasDirection(current) ? (
           <Path
             d={NEEDLE_PATH}
             fill={color}
@@ -41,6 +42,8 @@ export function DirectionDial({ current }: { current: Current }): ReactElement {
             strokeLinejoin="round"
             transform={`rotate(${current.directionDeg})`}
           />
+        ) : (
+          <Circle r={5} fill={palette.secondaryText} />
         )}
       </Svg>
       <AppText

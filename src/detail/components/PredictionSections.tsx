@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { AlertToggle } from '@/alerts/components/AlertToggle';
 import { useIsAllowed } from '@/billing/entitlementStore';
 import type { LiveOutlook } from '@/slack/useSlackOutlook';
 import type { Target } from '@/spots/targets';
+import { getDayRange } from '@/time/melbourneTime';
+import { Card } from '@/ui/Card';
+import { HourlyForecast } from '@/weather/components/HourlyForecast';
 
 import { useSelectedDay } from '../useSelectedDay';
 import { ConfidenceNote } from './ConfidenceNote';
@@ -28,6 +32,9 @@ export function PredictionSections({
   const { point, current } = outlook;
   const selectedDay = useSelectedDay(timeParameter);
   const isDayCurveAllowed = useIsAllowed('dayCurve');
+  const isWeatherAllowed = useIsAllowed('weather');
+  const dayRange = useMemo(() => getDayRange(selectedDay.date), [selectedDay.date]);
+  const forecast = <HourlyForecast point={point} dayRange={dayRange} />;
   return (
     <>
       <CurrentReadout current={current} />
@@ -37,12 +44,18 @@ export function PredictionSections({
         linkedTimeMs={selectedDay.linkedTimeMs}
       />
       {isDayCurveAllowed ? (
-        <DaySection targetId={target.id} point={point} selectedDay={selectedDay} />
+        <DaySection targetId={target.id} point={point} selectedDay={selectedDay}>
+          {isWeatherAllowed && forecast}
+        </DaySection>
       ) : (
         <LockedDaySection selectedDay={selectedDay} />
       )}
+      <Card>
+        <AlertToggle target={target} />
+      </Card>
       <ConfidenceNote point={point} />
       <TideAndSunSection point={point} selectedDay={selectedDay} />
+      {!isWeatherAllowed && forecast}
       <PositionSection point={point} />
     </>
   );

@@ -9,11 +9,14 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/Sheet';
 import { returnToMap } from '@/ui/sheetNavigation';
 import { formatPosition } from '@/units/coordinates';
+import { useForecastRefreshControl } from '@/weather/useForecastRefreshControl';
 
 import { formatDepth } from '../detailText';
 import { useTargetFocus } from '../useTargetFocus';
 import { PredictionSections } from './PredictionSections';
 import { TargetActions } from './TargetActions';
+
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 function NoCurrentData({ target }: { target: Target }): ReactElement {
   return (
@@ -34,14 +37,17 @@ function NoCurrentData({ target }: { target: Target }): ReactElement {
 
 function TargetSheet({ target, timeMs }: { target: Target; timeMs?: string }): ReactElement {
   const outlook = useSlackOutlook(target);
+  const refreshControl = useForecastRefreshControl();
   useTargetFocus(target);
   return (
     <Sheet
       title={target.name}
+      titleVariant={target.name.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
       subtitle={
         outlook ? `${BAY_NAMES[outlook.point.bay]} · ${formatDepth(outlook.point)}` : undefined
       }
       actions={<TargetActions target={target} />}
+      refreshControl={refreshControl}
     >
       {outlook ? (
         <PredictionSections

@@ -23,6 +23,7 @@ import {
   formatSlackWindow,
   formatStreamSpeed,
   formatUncertainty,
+  hasDirection,
   NO_SLACK_MESSAGE,
 } from '../slackText';
 import { getStreamColor } from '../streamColor';
@@ -60,7 +61,7 @@ function OutlookDetails({ outlook }: { outlook: LiveOutlook }): ReactElement {
       <View style={styles.inset}>
         <SplitLine>
           <View style={styles.stream}>
-            {!current.isDry && (
+            {hasDirection(current) && (
               <DirectionArrow directionDeg={current.directionDeg} color={getStreamColor(current)} />
             )}
             <AppText variant="secondary" color="secondaryText">
@@ -68,7 +69,7 @@ function OutlookDetails({ outlook }: { outlook: LiveOutlook }): ReactElement {
             </AppText>
           </View>
           {slack && (
-            <AppText variant="secondary" color="slack" isBold>
+            <AppText variant="secondary" color="slack" isBold style={styles.trailing}>
               {formatCountdown(slack, nowMs)}
             </AppText>
           )}
@@ -123,7 +124,7 @@ export const SlackCard = memo(function SlackCard({
             {hasStar && <Icon name="star" size={14} color="accent" />}
           </View>
           {outlook?.slack && (
-            <AppText variant="title">
+            <AppText variant="title" style={styles.trailing}>
               {formatTimeWithDay(outlook.slack.timeMs, outlook.nowMs)}
             </AppText>
           )}
@@ -145,7 +146,8 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 13, gap: 1 },
   inset: { paddingHorizontal: GUTTER, gap: 2 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  title: { flexGrow: 1, flexBasis: 110, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  trailing: { marginLeft: 'auto' },
   name: { flexShrink: 1 },
   stream: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   curve: { marginVertical: 6 },

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { updateSettings, useLimitMps, useSettings } from '@/settings/settingsStore';
-import { useTargets } from '@/spots/targets';
+import { BAY_NAMES, useTargets } from '@/spots/targets';
 import { ActionButton } from '@/ui/ActionButton';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionTitle } from '@/ui/SectionTitle';
@@ -26,7 +26,7 @@ function renderRow({ item: row }: ListRenderItemInfo<SlackListRow>): ReactElemen
   if (row.type === 'heading') {
     return (
       <View style={styles.heading}>
-        <SectionTitle>{row.title}</SectionTitle>
+        <SectionTitle>{row.bay ? BAY_NAMES[row.bay] : 'Your spots'}</SectionTitle>
       </View>
     );
   }

@@ -1,0 +1,74 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from './scene';
+
+const SPOTS = [
+  { id: 'wreck', name: 'William Salthouse wreck, western mooring', lat: -38.2728, lon: 144.7051 },
+  { id: 'basin', name: 'Snapper ground', lat: -38.1, lon: 144.9 },
+  { id: 'bank', name: 'Tooradin flats', lat: -38.25, lon: 145.42 },
+  { id: 'land', name: 'Boat ramp car park', lat: -38.39, lon: 144.84 },
+].map((spot) => ({ ...spot, isHidden: false, source: 'map', createdAtMs: 0 }));
+
+const RECORDS = { spots: SPOTS, follows: { 'the-rip': { isFollowed: true } } };
+const CURRENTS = { tier: 'currents' };
+
+async function selectFollowed(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: 'Followed' }).click();
+}
+
+/** Expands the sheet, and scrolls the element with `text` to its top. */
+function createScrollAction(text: string | RegExp): (page: Page) => Promise<void> {
+  return async (page) => {
+    await page.getByRole('button', { name: 'Resize sheet' }).click();
+    await page
+      .locator('#sheet-frame')
+      .getByText(text)
+      .first()
+      .evaluate((element) => element.scrollIntoView());
+  };
+}
+
+export const SLACK_SCENES: Scene[] = [
+  { name: 'slack-list-free', route: '/slack' },
+  { name: 'slack-list-currents', route: '/slack', parameters: CURRENTS },
+  { name: 'slack-list-window-open', route: '/slack', parameters: { now: '2027-01-09T07:10:00Z' } },
+  { name: 'slack-list-followed', route: '/slack', records: RECORDS, prepare: selectFollowed },
+  { name: 'slack-list-nothing-followed', route: '/slack', prepare: selectFollowed },
+  { name: 'site', route: '/site/popes-eye' },
+  { name: 'site-free', route: '/site/the-rip', prepare: createScrollAction('kn now') },
+  {
+    name: 'site-day',
+    route: '/site/popes-eye',
+    parameters: CURRENTS,
+    prepare: createScrollAction(/^Today/),
+  },
+  {
+    name: 'site-25-hour-day',
+    route: `/site/the-rip?timeMs=${Date.parse('2027-04-04T02:30+10:00')}`,
+    parameters: CURRENTS,
+    prepare: createScrollAction(/^Sun 4 Apr/),
+  },
+  {
+    name: 'site-confidence',
+    route: '/site/hurricane-wreck',
+    parameters: CURRENTS,
+    prepare: createScrollAction('How sure are these times?'),
+  },
+  { name: 'site-long-name', route: '/site/wreck', records: RECORDS },
+  {
+    name: 'site-weak-current',
+    route: '/site/basin',
+    records: RECORDS,
+    parameters: CURRENTS,
+    prepare: createScrollAction('kn now'),
+  },
+  {
+    name: 'site-drying-bank',
+    route: '/site/bank',
+    records: RECORDS,
+    parameters: CURRENTS,
+    prepare: createScrollAction('kn now'),
+  },
+  { name: 'site-no-data', route: '/site/land', records: RECORDS },
+  { name: 'site-deleted', route: '/site/deleted' },
+];
