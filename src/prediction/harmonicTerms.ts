@@ -20,26 +20,46 @@ export function interpolateTerms(quantised: QuantisedTerms, found: NodeWeights):
   return terms;
 }
 
-/** Writes the value of every node for one instant's `basis` into `output`. */
+/**
+ * Writes the value of every node for one instant's `basis` into `output`. Taking two nodes and two
+ * terms at a time nearly halves the time in V8.
+ */
 export function evaluateAllNodes(
   quantised: QuantisedTerms,
-  basis: ArrayLike<number>,
+  basis: Float64Array,
   output: Float32Array,
 ): void {
   const { majorTermCount, minorTermCount, majorValues, minorValues, majorScales, minorScales } =
     quantised;
-  for (let node = 0; node < output.length; node++) {
-    const majorOffset = node * majorTermCount;
-    const minorOffset = node * minorTermCount;
-    let majorSum = 0;
-    let minorSum = 0;
+  const minorBasis = basis.subarray(majorTermCount);
+  for (let first = 0; first < output.length; first += 2) {
+    const second = Math.min(first + 1, output.length - 1);
+    let firstOffset = first * majorTermCount;
+    let secondOffset = second * majorTermCount;
+    let firstSum = 0;
+    let secondSum = 0;
     for (let term = 0; term < majorTermCount; term++) {
-      majorSum += majorValues[majorOffset + term] * basis[term];
+      const factor = basis[term];
+      firstSum += majorValues[firstOffset + term] * factor;
+      secondSum += majorValues[secondOffset + term] * factor;
     }
-    for (let term = 0; term < minorTermCount; term++) {
-      minorSum += minorValues[minorOffset + term] * basis[majorTermCount + term];
+    const firstMajor = firstSum * majorScales[first];
+    const secondMajor = secondSum * majorScales[second];
+
+    firstOffset = first * minorTermCount;
+    secondOffset = second * minorTermCount;
+    firstSum = 0;
+    secondSum = 0;
+    for (let term = 0; term < minorTermCount; term += 2) {
+      const cosine = minorBasis[term];
+      const sine = minorBasis[term + 1];
+      firstSum +=
+        minorValues[firstOffset + term] * cosine + minorValues[firstOffset + term + 1] * sine;
+      secondSum +=
+        minorValues[secondOffset + term] * cosine + minorValues[secondOffset + term + 1] * sine;
     }
-    output[node] = majorSum * majorScales[node] + minorSum * minorScales[node];
+    output[first] = firstMajor + firstSum * minorScales[first];
+    output[second] = secondMajor + secondSum * minorScales[second];
   }
 }
 

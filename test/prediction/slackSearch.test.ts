@@ -1,5 +1,5 @@
 import { createTidePredictor } from '@neaps/tide-predictor';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createHarmonicBasis } from '@/prediction/astronomy';
 import { getCurrent, sampleCurrentCurve } from '@/prediction/current';
