@@ -1,3 +1,5 @@
+import type { BayId, Position } from '@/prediction/geometry';
+
 import type { StationId } from '../references/tideStations';
 
 /** Cell size at a longitude or latitude. It varies linearly between consecutive stops. */
@@ -19,7 +21,7 @@ export interface StationTarget {
 }
 
 export interface BayConfiguration {
-  id: 'PP' | 'WP';
+  id: BayId;
   name: string;
   /** Ascending. The first and last stops are the edges of the domain. */
   lonSpacing: readonly SpacingStop[];
@@ -28,9 +30,16 @@ export interface BayConfiguration {
    * A position in the bay. Only water connected to it is modelled, and the open boundary is
    * wherever that water meets the edge of the domain.
    */
-  seed: { lon: number; lat: number };
+  seed: Position;
+  /**
+   * Circles that span each entrance from shore to shore. The app gets no currents for the open sea
+   * beyond them, because the model lacks Bass Strait's own streams.
+   */
+  approaches: readonly (Position & { radiusM: number })[];
   /** Depths are capped at this value, which sets the gravity-wave substep. */
   maxDepthM: number;
+  /** A divisor of 600 in which the fastest stream crosses less than half a cell. */
+  stepS: number;
   /** Returns Manning's n for a cell whose depth below mean sea level is `depthM`. */
   getManningCoefficient: (lon: number, lat: number, depthM: number) => number;
   /** Ascending in longitude; interpolated linearly between anchors and constant beyond them. */

@@ -1,4 +1,21 @@
+import { getPlanarDistanceM } from '@/prediction/geometry';
+
 import type { BayConfiguration } from './bayConfiguration';
+
+/** Manning's n of the reefs, kelp and canyon walls in the Heads, and of sand and mud elsewhere. */
+const MANNING_COEFFICIENTS = { reef: 0.0485, sand: 0.0263 };
+
+const HEADS = { lon: 144.63, lat: -38.298 };
+const REEF_INNER_RADIUS_M = 2500;
+const REEF_OUTER_RADIUS_M = 3500;
+
+function getManningCoefficient(lon: number, lat: number): number {
+  const { reef, sand } = MANNING_COEFFICIENTS;
+  const distanceM = getPlanarDistanceM(HEADS, { lon, lat });
+  const reefWeight =
+    (REEF_OUTER_RADIUS_M - distanceM) / (REEF_OUTER_RADIUS_M - REEF_INNER_RADIUS_M);
+  return sand + Math.min(1, Math.max(0, reefWeight)) * (reef - sand);
+}
 
 export const PORT_PHILLIP: BayConfiguration = {
   id: 'PP',
@@ -24,9 +41,11 @@ export const PORT_PHILLIP: BayConfiguration = {
     [-37.83, 900],
   ],
   seed: { lon: 144.9, lat: -38.1 },
+  approaches: [{ lon: 144.626, lat: -38.303, radiusM: 8000 }],
   maxDepthM: 100,
-  getManningCoefficient: () => 0.032,
-  forcingAnchors: [{ lon: 144.6, stationId: 'lorne', amplitudeFactor: 0.95, delayMin: 0 }],
+  stepS: 20,
+  getManningCoefficient,
+  forcingAnchors: [{ lon: 144.6, stationId: 'lorne', amplitudeFactor: 0.97, delayMin: 8 }],
   stationTargets: [
     { stationId: 'point-lonsdale', amplitudeTolerance: 0.1, timeToleranceMin: 10 },
     { stationId: 'queenscliff', amplitudeTolerance: 0.1, timeToleranceMin: 10 },

@@ -17,8 +17,9 @@ import { createBoundaryForcing, createForcingTerms } from '../solver/boundaryFor
 import { readSeries, type RunQuantity, runSolver } from '../solver/runSolver';
 import { SHORT_SCHEDULE } from '../solver/schedules';
 import { getWetIndexes } from '../solver/solverGrid';
+import { formatSection } from '../validation/checks';
 import { drawField } from '../validation/drawField';
-import { formatM2Error, isM2WithinTolerance } from '../validation/stationScores';
+import { validateStations } from '../validation/m2Sections';
 
 /** One constituent for each species, which is all that one day resolves. */
 const SPECIES = ['M2', 'K1', 'M4', 'M6'];
@@ -51,13 +52,13 @@ export function calibrateBay(
     return readPhasor(analyseSeries(bases.map((basis) => evaluateTerms(terms, basis))), 0);
   };
 
-  for (const target of bay.stationTargets) {
-    const station = stations[target.stationId];
-    const level = analyseCell('level', findSubtidalIndex(grid, station));
-    const error = compareM2(level, analyseStation(station));
-    const verdict = isM2WithinTolerance(error, target) ? 'met' : 'MISSED';
-    console.log(`${station.id.padEnd(20)}${formatM2Error(error).padEnd(20)}${verdict}`);
-  }
+  const stationErrors = bay.stationTargets.map(({ stationId }) => {
+    const level = analyseCell('level', findSubtidalIndex(grid, stations[stationId]));
+    return [stationId, compareM2(level, analyseStation(stations[stationId]))];
+  });
+  console.log(
+    formatSection(validateStations(bay.stationTargets, Object.fromEntries(stationErrors))),
+  );
 
   const bayLevel = analyseStation(stations[bay.inferenceStationId]);
   const getPeakSpeedMps = (index: number): number => {

@@ -1,7 +1,3 @@
-import { getStationPhasor, type TideStation } from '../references/tideStations';
-import type { AnalysisPlan } from './harmonicAnalysis';
-import { dividePhasors } from './phasor';
-
 function splitNames(text: string): string[] {
   return text.trim().split(/\s+/);
 }
@@ -25,34 +21,15 @@ export const FORCING_CONSTITUENTS = splitNames(`
 `);
 
 /** Pairwise at least 0.47°/h apart, which 32 days resolve. */
-const RESOLVED_CONSTITUENTS = splitNames(`
+export const RESOLVED_CONSTITUENTS = splitNames(`
   MM MSF SIGMA1 Q1 O1 NO1 K1 J1 OO1 EP2 MU2 N2 M2 L2 S2 MSN2 2SM2 MQ3 2MK3 NK3 MK3 SK3
   MN4 M4 MS4 2MO5 2MK5 MSK5 2MN6 M6 2MS6 M8
 `);
 
-/** Each unresolved constituent of the forcing, with its resolved neighbour. */
-const INFERENCE_REFERENCES = {
-  P1: 'K1',
-  RHO1: 'Q1',
-  K2: 'S2',
-  T2: 'S2',
-  NU2: 'N2',
-  LAMBDA2: 'L2',
-  '2N2': 'MU2',
-};
-
-/** Returns the plan for the long run, with inference ratios from `station`. */
-export function createAnalysisPlan(names: readonly string[], station: TideStation): AnalysisPlan {
-  return {
-    names,
-    resolvedNames: RESOLVED_CONSTITUENTS.filter((name) => names.includes(name)),
-    inferences: Object.entries(INFERENCE_REFERENCES).map(([name, referenceName]) => ({
-      name,
-      referenceName,
-      ratio: dividePhasors(
-        getStationPhasor(station, name),
-        getStationPhasor(station, referenceName),
-      ),
-    })),
-  };
-}
+/**
+ * Products of an even number of tides, which make flood and ebb differ. At the Rip they belong to
+ * the local ebb jet, like the mean, and not to the flow that fills the bay.
+ */
+export const ASYMMETRY_CONSTITUENTS = splitNames(`
+  SA MM MSF MF MP1 NO1 SO1 THETA1 MQ3 NK3 SO3 MK3 SK3 3MK4 MN4 Mnu4 M4 MS4 MK4 M8
+`);

@@ -1,6 +1,7 @@
 import { getVectorDirectionDeg, RADIANS_PER_DEGREE } from '@/prediction/geometry';
 
 import type { Phasor } from './phasor';
+import { combineTerms, type VectorTerms } from './terms';
 
 function correlate(first: Phasor, second: Phasor): number {
   return first.real * second.real + first.imaginary * second.imaginary;
@@ -31,4 +32,10 @@ export function findFloodDirectionDeg(east: Phasor, north: Phasor, bayLevel: Pha
   const along = projectPhasors(east, north, axisRad / RADIANS_PER_DEGREE);
   const sign = correlate(along, getRisePhasor(bayLevel)) < 0 ? -1 : 1;
   return getVectorDirectionDeg(sign * Math.sin(axisRad), sign * Math.cos(axisRad));
+}
+
+/** Returns the terms of the current's component towards `directionDeg`. */
+export function projectTerms({ east, north }: VectorTerms, directionDeg: number): Float64Array {
+  const directionRad = directionDeg * RADIANS_PER_DEGREE;
+  return combineTerms(east, Math.sin(directionRad), north, Math.cos(directionRad));
 }

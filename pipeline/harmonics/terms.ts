@@ -1,3 +1,9 @@
+/** The harmonic terms of a current, in m/s. */
+export interface VectorTerms {
+  east: Float64Array;
+  north: Float64Array;
+}
+
 /** Returns the value of harmonic `terms` on the `basis` of one instant. */
 export function evaluateTerms(terms: ArrayLike<number>, basis: ArrayLike<number>): number {
   let value = 0;

@@ -18,6 +18,14 @@ const GAUGE_IDS = {
   'stony-point': 'ticon/western_port_stony_point-60710-aus-bom',
 };
 
+/**
+ * The database puts Point Lonsdale on land at the foot of its jetty, where the nearest wet cell is
+ * on the ocean side of the point. The jetty's head (OpenStreetMap) is on the bay side.
+ */
+const GAUGE_POSITIONS: Record<string, Position | undefined> = {
+  'point-lonsdale': { lat: -38.291621, lon: 144.616819 },
+};
+
 /** Station names in the secondary ports' table. */
 const SECONDARY_PORT_NAMES = {
   flinders: 'Flinders Jetty',
@@ -61,7 +69,7 @@ export function readTideStations(dataDirectory: string): TideStations {
     if (!gauge) throw new Error(`@neaps/tide-database has no station "${databaseId}".`);
     return createStation(
       id,
-      { lat: gauge.latitude, lon: gauge.longitude },
+      GAUGE_POSITIONS[id] ?? { lat: gauge.latitude, lon: gauge.longitude },
       gauge.harmonic_constituents.map(({ name, amplitude, phase }) => [
         name,
         createPhasor(amplitude, phase),

@@ -14,7 +14,7 @@ import type { DepthModel } from '../depth/depthModel';
 import { averageDepth } from './averageDepth';
 import { createAxisEdges } from './gridAxis';
 import { getWetIndexes, type SolverGrid } from './solverGrid';
-import { measureWaterDistancesM } from './waterDistance';
+import { measureWaterDistances } from './waterDistance';
 
 const EARTH_ROTATION_RAD_PER_S = 7.2921e-5;
 const MIN_CELL_WATER_FRACTION = 0.5;
@@ -67,12 +67,13 @@ export function findSubtidalIndex(grid: BayGrid, position: Position): number {
   return index;
 }
 
-export function isSubtidal(grid: BayGrid, index: number): boolean {
+function isSubtidal(grid: BayGrid, index: number): boolean {
   return grid.chartDepthsM[index] >= MIN_SUBTIDAL_DEPTH_M;
 }
 
 function removeDisconnectedWater(grid: BayGrid, seed: Position): void {
-  measureWaterDistancesM(grid, findSubtidalIndex(grid, seed)).forEach((distanceM, index) => {
+  const { distancesM } = measureWaterDistances(grid, [findSubtidalIndex(grid, seed)]);
+  distancesM.forEach((distanceM, index) => {
     if (Number.isFinite(distanceM)) return;
     grid.depthsM[index] = grid.chartDepthsM[index] = NaN;
     grid.westFaceDepthsM[index] = grid.southFaceDepthsM[index] = NaN;
@@ -111,6 +112,7 @@ export function createBayGrid(
     manningCoefficients: createField(),
     depthQualityCodes: new Uint8Array(cellCount),
     boundaryIndexes: new Int32Array(),
+    stepS: configuration.stepS,
     coriolisPerS:
       2 * EARTH_ROTATION_RAD_PER_S * Math.sin(configuration.seed.lat * RADIANS_PER_DEGREE),
   };

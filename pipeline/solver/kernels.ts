@@ -25,13 +25,12 @@ const FRICTION_DEPTH_TABLE = Float64Array.from(
   (_, bin) => ((bin + 0.5) / DEPTH_TABLE_BINS_PER_M) ** (-4 / 3),
 );
 
-export interface KernelInputs {
+interface KernelInputs {
   grid: SolverGrid;
   faces: Faces;
   levelsM: Float64Array;
   /** Substep divided by cell area; zero at the open boundary. */
   levelGains: Float64Array;
-  stepS: number;
   substepS: number;
 }
 
@@ -48,11 +47,11 @@ export interface Kernels {
 /**
  * The kernels are closures because V8 compiles a closure's arrays in as constants, which is four
  * times faster than passing them. It does so only while a process has called this function once,
- * so the pipeline gives each run its own process.
+ * so `loadRun` gives each run its own process.
  */
 export function createKernels(inputs: KernelInputs): Kernels {
-  const { grid, faces, levelsM, levelGains, stepS, substepS } = inputs;
-  const { depthsM, coriolisPerS } = grid;
+  const { grid, faces, levelsM, levelGains, substepS } = inputs;
+  const { depthsM, coriolisPerS, stepS } = grid;
   const { bedDepthsM, widthsM, inverseSpacingsPerM, frictionFactors, sectionsM2 } = faces;
   const { velocitiesMps, fluxesM3ps, retentions, forcings, conductances } = faces;
   const cellCount = depthsM.length;

@@ -12,11 +12,10 @@ import {
 } from './shallowWater';
 import { getWetIndexes, type SolverGrid } from './solverGrid';
 
-const STEP_S = 20;
 const RAMP_MS = 4 * HOUR_MS;
 
 /** Samples are stored in millimetres and millimetres per second. */
-const SAMPLES_PER_UNIT = 1000;
+const QUANTISATION_FACTOR = 1000;
 
 /** A faster flow means that the run has become unstable. */
 const MAX_SPEED_MPS = 10;
@@ -44,7 +43,7 @@ export function readSeries(record: RunRecord, quantity: RunQuantity, index: numb
   const offset = record.offsets[index];
   if (offset < 0) throw new Error(`Cell ${index} is land and has no series.`);
   const samples = record.samples[quantity].subarray(offset, offset + record.timesMs.length);
-  return new Float64Array(samples).map((sample) => sample / SAMPLES_PER_UNIT);
+  return new Float64Array(samples).map((sample) => sample / QUANTISATION_FACTOR);
 }
 
 function createRecord(cellCount: number, wetIndexes: Int32Array, schedule: RunSchedule): RunRecord {
@@ -69,7 +68,8 @@ export function runSolver(
   schedule: RunSchedule,
   onProgress?: (fraction: number) => void,
 ): RunRecord {
-  const state = createShallowWaterState(grid, STEP_S);
+  const stepMs = grid.stepS * SECOND_MS;
+  const state = createShallowWaterState(grid);
   const wetIndexes = getWetIndexes(grid.depthsM);
   const record = createRecord(grid.depthsM.length, wetIndexes, schedule);
   const getBasis = createHarmonicBasis(FORCING_CONSTITUENTS);
@@ -78,9 +78,9 @@ export function runSolver(
   let timeMs = restTimeMs;
 
   function advanceTide(): void {
-    timeMs += STEP_S * SECOND_MS;
+    timeMs += stepMs;
     const ramp = (1 - Math.cos(Math.PI * Math.min(1, (timeMs - restTimeMs) / RAMP_MS))) / 2;
-    const basis = getBasis(timeMs - (STEP_S * SECOND_MS) / 2);
+    const basis = getBasis(timeMs - stepMs / 2);
     boundaryLevelsM.fill(0);
     for (const { terms, weights } of forcing) {
       const levelM = ramp * evaluateTerms(terms, basis);
@@ -94,15 +94,14 @@ export function runSolver(
     for (const index of wetIndexes) {
       const eastMps = getEastVelocityMps(state, index);
       const northMps = getNorthVelocityMps(state, index);
-      if (!(Math.abs(eastMps) < MAX_SPEED_MPS && Math.abs(northMps) < MAX_SPEED_MPS)) {
-        throw new Error(
-          `Unstable at cell ${index}, sample ${sample}: ${eastMps}, ${northMps} m/s.`,
-        );
+      const isTooFast = Math.abs(eastMps) > MAX_SPEED_MPS || Math.abs(northMps) > MAX_SPEED_MPS;
+      if (isTooFast || !Number.isFinite(state.levelsM[index])) {
+        throw new Error(`Unstable at cell ${index}, sample ${sample}; reduce stepS.`);
       }
       const position = record.offsets[index] + sample;
-      record.samples.level[position] = Math.round(state.levelsM[index] * SAMPLES_PER_UNIT);
-      record.samples.east[position] = Math.round(eastMps * SAMPLES_PER_UNIT);
-      record.samples.north[position] = Math.round(northMps * SAMPLES_PER_UNIT);
+      record.samples.level[position] = Math.round(state.levelsM[index] * QUANTISATION_FACTOR);
+      record.samples.east[position] = Math.round(eastMps * QUANTISATION_FACTOR);
+      record.samples.north[position] = Math.round(northMps * QUANTISATION_FACTOR);
     }
     onProgress?.((sample + 1) / schedule.sampleCount);
   });

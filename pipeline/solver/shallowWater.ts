@@ -73,7 +73,8 @@ function getMaxSubstepS(grid: SolverGrid, faces: Faces): number {
 }
 
 /** Returns water at rest at mean sea level, with higher ground dry. */
-export function createShallowWaterState(grid: SolverGrid, stepS: number): ShallowWaterState {
+export function createShallowWaterState(grid: SolverGrid): ShallowWaterState {
+  const { stepS } = grid;
   const faces = createFaces(grid);
   const substepCount = Math.ceil(stepS / getMaxSubstepS(grid, faces));
   const substepS = stepS / substepCount;
@@ -85,7 +86,7 @@ export function createShallowWaterState(grid: SolverGrid, stepS: number): Shallo
     grid,
     levelsM,
     faces,
-    kernels: createKernels({ grid, faces, levelsM, levelGains, stepS, substepS }),
+    kernels: createKernels({ grid, faces, levelsM, levelGains, substepS }),
     wetRuns: rows.flat(),
     substepRuns: orderSubstepRuns(rows, substepCount),
   };

@@ -17,6 +17,8 @@ export interface SolverGrid {
   boundaryIndexes: Int32Array;
   /** Coriolis parameter; negative in the southern hemisphere. */
   coriolisPerS: number;
+  /** The step of advection, friction and drying. It must divide the sample interval. */
+  stepS: number;
 }
 
 /** Returns the ascending indexes of the cells that are not land. */

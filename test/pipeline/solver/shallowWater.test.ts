@@ -22,21 +22,19 @@ function createBasin({
   heights.forEach((_, row) =>
     widths.forEach((__, column) => (depthsM[getIndex(column, row)] = getDepth(column, row))),
   );
-  const state = createShallowWaterState(
-    {
-      columnWidthsM: Float64Array.from([100, ...widths, 100]),
-      rowHeightsM: Float64Array.from([100, ...heights, 100]),
-      depthsM,
-      westFaceDepthsM: depthsM.map((depth, index) => (depth + depthsM[index - 1]) / 2),
-      southFaceDepthsM: depthsM.map((depth, index) => (depth + depthsM[index - columnCount]) / 2),
-      manningCoefficients: depthsM.map(() => manning),
-      boundaryIndexes: Int32Array.from(
-        openColumns.flatMap((column) => heights.map((_, row) => getIndex(column, row))),
-      ),
-      coriolisPerS: coriolis,
-    },
-    STEP_S,
-  );
+  const state = createShallowWaterState({
+    columnWidthsM: Float64Array.from([100, ...widths, 100]),
+    rowHeightsM: Float64Array.from([100, ...heights, 100]),
+    depthsM,
+    westFaceDepthsM: depthsM.map((depth, index) => (depth + depthsM[index - 1]) / 2),
+    southFaceDepthsM: depthsM.map((depth, index) => (depth + depthsM[index - columnCount]) / 2),
+    manningCoefficients: depthsM.map(() => manning),
+    boundaryIndexes: Int32Array.from(
+      openColumns.flatMap((column) => heights.map((_, row) => getIndex(column, row))),
+    ),
+    coriolisPerS: coriolis,
+    stepS: STEP_S,
+  });
   return { state, getIndex };
 }
 
