@@ -10,6 +10,8 @@ import {
   getCellCentre,
   getCellCount,
   getCellIndex,
+  getGridBounds,
+  intersectBounds,
   type Bounds,
   type Grid,
   type LonLat,
@@ -102,7 +104,8 @@ function addWesternPort(
   land: PolygonRings[],
   mappedFlats: PolygonRings[],
 ): void {
-  const grid = createGrid(WESTERN_PORT_BOUNDS, model.grid.lonStepDeg, model.grid.latStepDeg);
+  const bounds = intersectBounds(WESTERN_PORT_BOUNDS, getGridBounds(model.grid));
+  const grid = createGrid(bounds, model.grid.lonStepDeg, model.grid.latStepDeg);
   const readShapes = (fileName: string): number[][][] => [...readTracedShapes(fileName).values()];
   const tracedFlats = readShapes('western-port-flats.csv').map((outline) => [
     sampleSpline(grid, [...outline, outline[0]]) as LonLat[],
@@ -124,7 +127,7 @@ function addWesternPort(
   const edgeDistancesM = computeDistancesM(grid, isOutsideWater);
   estimatesM.forEach((estimateM, index) => {
     const modelIndex = getCellIndex(model.grid, ...getCellCentre(grid, index));
-    if (modelIndex < 0 || !isInRegion[index] || isLand[index]) return;
+    if (!isInRegion[index] || isLand[index]) return;
     const weight = Math.min(1, edgeDistancesM[index] / WESTERN_PORT_BLEND_DISTANCE_M);
     model.depthM[modelIndex] += weight * (estimateM - model.depthM[modelIndex]);
     model.quality[modelIndex] = DepthQuality.Estimated;

@@ -23,9 +23,9 @@ export interface EstuaryFeatures {
 }
 
 /** Height of a flat above chart datum: a rise from its edge, plus a rise towards the shore. */
-const FLAT_PLATEAU_HEIGHT_M = 0.6;
+const FLAT_PLATEAU_HEIGHT_M = 0.45;
 const FLAT_EDGE_SCALE_M = 200;
-const FLAT_SHORE_RISE_M = 1.2;
+const FLAT_SHORE_RISE_M = 1.3;
 const FLAT_SHORE_SCALE_M = 600;
 /** Distance from the low-water line at which the depth reaches 63% of the shelf depth. */
 const SHELF_SCALE_M = 400;

@@ -1,11 +1,12 @@
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import proj4 from 'proj4';
 
+import { METRES_PER_DEGREE_LON } from '@/prediction/geometry';
+
 import { getCellCount, getColumnLon, getRowLat, type Grid } from './grid';
 
 /** Projection is computed at every 32nd column and is linear to within centimetres between them. */
 const PROJECTION_COLUMN_STEP = 32;
-const METRES_PER_DEGREE = 100_000;
 /** EPSG codes of MGA zone 55 (GDA94, GDA2020), which is within 2 m of WGS84 UTM zone 55S. */
 const MGA_ZONE_55_CODES = [28355, 7855];
 
@@ -39,7 +40,10 @@ export async function resampleGeoTiff(
       return xs.map((x, index) => samplePixels(pixels, x - left, ys[index] - top));
     });
     const isProjected = image.getGeoKeys().ProjectedCSTypeGeoKey !== undefined;
-    return { bands, resolutionM: image.getResolution()[0] * (isProjected ? 1 : METRES_PER_DEGREE) };
+    return {
+      bands,
+      resolutionM: image.getResolution()[0] * (isProjected ? 1 : METRES_PER_DEGREE_LON),
+    };
   } finally {
     await file.close();
   }

@@ -1,3 +1,5 @@
+import { METRES_PER_DEGREE_LAT } from '@/prediction/geometry';
+
 /** Longitude and latitude in degrees, WGS84, in GeoJSON order. */
 export type LonLat = [lon: number, lat: number];
 
@@ -15,8 +17,6 @@ export interface Grid {
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
-const METRES_PER_DEGREE_LAT = 111_000;
-
 export function createGrid(bounds: Bounds, lonStepDeg: number, latStepDeg: number): Grid {
   const [west, south, east, north] = bounds;
   return {
@@ -32,6 +32,15 @@ export function createGrid(bounds: Bounds, lonStepDeg: number, latStepDeg: numbe
 export function getGridBounds(grid: Grid): Bounds {
   const south = grid.northLat - grid.rowCount * grid.latStepDeg;
   return [grid.westLon, south, grid.westLon + grid.columnCount * grid.lonStepDeg, grid.northLat];
+}
+
+export function intersectBounds(first: Bounds, second: Bounds): Bounds {
+  return [
+    Math.max(first[0], second[0]),
+    Math.max(first[1], second[1]),
+    Math.min(first[2], second[2]),
+    Math.min(first[3], second[3]),
+  ];
 }
 
 export function getCellCount(grid: Grid): number {

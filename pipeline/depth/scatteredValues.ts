@@ -1,3 +1,5 @@
+import { METRES_PER_DEGREE_LAT, METRES_PER_DEGREE_LON } from '@/prediction/geometry';
+
 import type { LonLat } from './grid';
 
 export interface ScatteredValue {
@@ -5,8 +7,7 @@ export interface ScatteredValue {
   value: number;
 }
 
-/** Cosine of the bays' mean latitude. */
-const LON_SCALE = 0.785;
+const LON_SCALE = METRES_PER_DEGREE_LON / METRES_PER_DEGREE_LAT;
 /** About 100 m; keeps the weight finite at a sample's own position. */
 const MIN_SQUARED_DISTANCE_DEG = 1e-6;
 

@@ -14,6 +14,9 @@ const NON_SURVEY_FILE_PATTERN =
 /** The survey whose second band is 1 where its depth saturates at `CEILING_DEPTH_M`. */
 const SATURATING_FILE_NAME = 'depth-south-port-phillip-34m.tif';
 const CEILING_DEPTH_M = 41;
+/** More bands indicate a colour image. */
+const MAX_BAND_COUNT = 2;
+const MAX_PLAUSIBLE_DEPTH_M = 200;
 
 /** The difference between a survey and the depths beneath it decays to zero over this distance. */
 const BLEND_DISTANCE_M = 1500;
@@ -47,6 +50,7 @@ async function readSurvey(path: string, { grid, quality }: DepthModel): Promise<
   const values = bands[0].map((value, index) =>
     quality[index] === DepthQuality.Land ? NaN : value,
   );
+  validateSurvey(path, bands.length, values);
   const isElevation = values.reduce((sum, value) => sum + (Math.sign(value) || 0), 0) < 0;
   const depthM = isElevation
     ? values.map((elevationM, index) =>
@@ -58,6 +62,16 @@ async function readSurvey(path: string, { grid, quality }: DepthModel): Promise<
   const canSaturate = basename(path) === SATURATING_FILE_NAME;
   const isSaturated = createMask(grid, (index) => canSaturate && bands[1][index] >= 0.5);
   return { depthM, isSaturated, resolutionM };
+}
+
+function validateSurvey(path: string, bandCount: number, values: Float32Array): void {
+  if (bandCount > MAX_BAND_COUNT) {
+    throw new Error(`${path} has ${bandCount} bands; a survey has at most ${MAX_BAND_COUNT}`);
+  }
+  const outlier = values.find((value) => Math.abs(value) > MAX_PLAUSIBLE_DEPTH_M);
+  if (outlier !== undefined) {
+    throw new Error(`${path} contains ${outlier}; expected metres and a declared nodata value`);
+  }
 }
 
 /** Overwrites `model` with `survey`, and adjusts the neighbouring depths so that no step remains. */
@@ -82,6 +96,7 @@ export function applySurvey(model: DepthModel, survey: Survey): void {
     const weight = Math.max(0, 1 - (distanceM / BLEND_DISTANCE_M) ** 2);
     depthM[index] = Math.max(minDepthM, depthM[index] + weight * residualsM[index]);
 
+    const isEstimated = quality[index] === DepthQuality.Estimated;
     if (survey.isSaturated[index] && quality[index] !== DepthQuality.Surveyed) {
       quality[index] = DepthQuality.BeyondCeiling;
       depthM[index] = Math.min(
@@ -90,7 +105,7 @@ export function applySurvey(model: DepthModel, survey: Survey): void {
       );
     } else if (survey.isSaturated[index]) {
       depthM[index] = Math.max(CEILING_DEPTH_M, depthM[index]);
-    } else if (distanceM <= SURVEYED_MARGIN_M) {
+    } else if (isMeasured[index] || (isEstimated && distanceM <= SURVEYED_MARGIN_M)) {
       quality[index] = DepthQuality.Surveyed;
     }
   }
