@@ -6,10 +6,12 @@ import { createMask, getCellIndex, getGridBounds, type LonLat } from '../depth/g
 import type { PolygonRings } from '../depth/rasterise';
 import { blurRaster, fillGaps } from '../depth/smoothing';
 import { createFeature, createPolygonFeatures } from './features';
-import { isEdgeSegment, roundPosition, splitLine, traceOutlines } from './outlines';
+import { isEdgeSegment, roundPosition, splitLine, subdivideLine, traceOutlines } from './outlines';
 
 const BAND_DEPTHS_M = [1, 2, 3.5, 5, 7.5, 10, 12.5, 15, 17.5, 20, 22.5, 25, 30, 35, 40, 50, 60, 70];
 const CONTOUR_INTERVAL_M = 5;
+/** About 400 m: the precision with which a contour changes from surveyed to estimated. */
+const MAX_CONTOUR_SEGMENT_DEG = 0.004;
 /** Depths beyond the survey's ceiling are estimates for the solver, so the map draws them flat. */
 const BEYOND_CEILING_DEPTH_M = 44;
 
@@ -18,7 +20,7 @@ const GENERALISATION_RADIUS_M = 210;
 /** Relief smaller than this is quantisation noise of the survey, which makes contours ragged. */
 const NOISE_AMPLITUDE_M = 0.7;
 
-const CONTOUR_OPTIONS = { minAreaM2: 40_000, toleranceM: 4 };
+const CONTOUR_OPTIONS = { minAreaM2: 20_000, toleranceM: 4 };
 /** A band without a contour line has a faint edge, which needs fewer vertices. */
 const UNLINED_BAND_OPTIONS = { minAreaM2: 60_000, toleranceM: 9 };
 const DRYING_BANK_OPTIONS = { minAreaM2: 30_000, toleranceM: 5 };
@@ -125,7 +127,7 @@ function createContours(
     return quality[index] === DepthQuality.Estimated ? 'estimated' : 'surveyed';
   };
   return rings
-    .flatMap((ring) => splitLine(ring, classifySegment))
+    .flatMap((ring) => splitLine(subdivideLine(ring, MAX_CONTOUR_SEGMENT_DEG), classifySegment))
     .filter(({ value }) => value !== 'edge')
     .map(({ value, line }) =>
       createFeature(

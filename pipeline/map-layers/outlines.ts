@@ -69,6 +69,25 @@ export function isEdgeSegment(grid: Grid, start: LonLat, end: LonLat): boolean {
   );
 }
 
+/** Inserts evenly spaced vertices, so that no segment is longer than `maxLengthDeg`. */
+export function subdivideLine(line: LonLat[], maxLengthDeg: number): LonLat[] {
+  const ends = line.slice(1).flatMap((end, index) => {
+    const count = Math.ceil(getLengthDeg(line[index], end) / maxLengthDeg);
+    return Array.from({ length: count }, (_, step) =>
+      interpolatePosition(line[index], end, (step + 1) / count),
+    );
+  });
+  return [line[0], ...ends];
+}
+
+export function getLengthDeg(start: number[], end: number[]): number {
+  return Math.hypot(end[0] - start[0], end[1] - start[1]);
+}
+
+function interpolatePosition(start: LonLat, end: LonLat, fraction: number): LonLat {
+  return roundPosition(start.map((value, axis) => value + fraction * (end[axis] - value)));
+}
+
 /** Splits `line` into the longest runs of segments for which `classifySegment` gives one value. */
 export function splitLine<T>(
   line: LonLat[],
@@ -91,11 +110,8 @@ const MAX_CORNER_CUT_DEG = 0.00025;
 export function roundCorners(ring: LonLat[]): LonLat[] {
   const rounded = ring.slice(1).flatMap((end, index) => {
     const start = ring[index];
-    const lengthDeg = Math.hypot(end[0] - start[0], end[1] - start[1]);
-    const cut = Math.min(0.25, MAX_CORNER_CUT_DEG / lengthDeg);
-    return [cut, 1 - cut].map((fraction) =>
-      roundPosition(start.map((value, axis) => value + fraction * (end[axis] - value))),
-    );
+    const cut = Math.min(0.25, MAX_CORNER_CUT_DEG / getLengthDeg(start, end));
+    return [cut, 1 - cut].map((fraction) => interpolatePosition(start, end, fraction));
   });
   return [...rounded, rounded[0]];
 }

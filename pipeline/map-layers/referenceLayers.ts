@@ -11,21 +11,26 @@ import type {
   Position,
 } from 'geojson';
 
+import type { DepthModel } from '../depth/depthModel';
+import { getCellIndex } from '../depth/grid';
 import { readGeoJson, readTracedShapes } from '../depth/inputs';
 import { createFeature } from './features';
-import { roundPosition } from './outlines';
+import { getLengthDeg, roundPosition } from './outlines';
 
 type StructureGeometry = LineString | MultiLineString | Polygon | MultiPolygon;
 
 /** About 50 m; shorter lines are marina pontoons and boat ramps. */
 const MIN_STRUCTURE_EXTENT_DEG = 0.0005;
 
-export function readStructures(dataDirectory: string): Feature[] {
+/** Piers and the bridge. Those on rivers and canals, which the model holds as land, are omitted. */
+export function readStructures(dataDirectory: string, { grid, depthM }: DepthModel): Feature[] {
+  const isOverWater = ([lon, lat]: Position): boolean =>
+    Number.isFinite(depthM[getCellIndex(grid, lon, lat)]);
   return readGeoJson<StructureGeometry>(dataDirectory, 'osm-piers-ferries-bridge.geojson')
     .features.filter(({ properties }) => properties.class !== 'ferry')
     .flatMap(({ geometry, properties }) =>
       getLines(geometry)
-        .filter((line) => getExtentDeg(line) >= MIN_STRUCTURE_EXTENT_DEG)
+        .filter((line) => getExtentDeg(line) >= MIN_STRUCTURE_EXTENT_DEG && line.some(isOverWater))
         .map((line) =>
           createFeature(
             { type: 'LineString', coordinates: line.map(roundPosition) },
@@ -41,7 +46,7 @@ function getLines(geometry: StructureGeometry): Position[][] {
 }
 
 function getExtentDeg(line: Position[]): number {
-  return Math.max(...line.map(([lon, lat]) => Math.hypot(lon - line[0][0], lat - line[0][1])));
+  return Math.max(...line.map((position) => getLengthDeg(line[0], position)));
 }
 
 /** A place appears from the whole-map view at rank 1, and only when zoomed in at rank 4. */

@@ -4,7 +4,7 @@ import type { Feature } from 'geojson';
 
 import { computeDistancesM } from '../depth/distanceField';
 import { resampleGeoTiff } from '../depth/geoTiff';
-import { createMask, type Grid } from '../depth/grid';
+import { createMask, getCellCentre, type Grid } from '../depth/grid';
 import { blurRaster } from '../depth/smoothing';
 import { createPolygonFeatures } from './features';
 import { traceOutlines } from './outlines';
@@ -17,8 +17,10 @@ const REGIONAL_RADIUS_M = 350;
 /** The detailed raster replaces the regional one over this distance from its edge. */
 const BLEND_DISTANCE_M = 700;
 /** Half the width of the straight strips that shipping channels leave in the source. */
-const MUD_GAP_RADIUS_M = 1500;
+const MUD_GAP_RADIUS_M = 2000;
 const UNMAPPED_GAP_RADIUS_M = 800;
+/** The shipping lane that runs north to Melbourne through the mud basin. */
+const SHIPPING_LANE = { westLon: 144.86, eastLon: 144.97 };
 /** Below one half, so that smoothing does not erase narrow reefs and seagrass beds. */
 const MIN_COVER_FRACTION = 0.42;
 const OUTLINE_OPTIONS = { minAreaM2: 60_000, toleranceM: 12 };
@@ -75,13 +77,21 @@ export function buildSeabedLayer(
     ...createFeatures('mixed', closeMask(grid, isMapped, UNMAPPED_GAP_RADIUS_M), REGIONAL_RADIUS_M),
     ...createFeatures(
       'mud',
-      closeMask(grid, selectClass(HABITAT_CLASSES.mud), MUD_GAP_RADIUS_M),
+      fillShippingLane(grid, selectClass(HABITAT_CLASSES.mud)),
       REGIONAL_RADIUS_M,
     ),
     ...createFeatures('sand', selectClass(HABITAT_CLASSES.sand), DETAILED_RADIUS_M),
     ...createFeatures('seagrass', selectClass(HABITAT_CLASSES.seagrass), DETAILED_RADIUS_M),
     ...createFeatures('reef', selectClass(HABITAT_CLASSES.reef), DETAILED_RADIUS_M),
   ];
+}
+
+function fillShippingLane(grid: Grid, isMud: Uint8Array): Uint8Array {
+  const isClosedMud = closeMask(grid, isMud, MUD_GAP_RADIUS_M);
+  return isMud.map((value, index) => {
+    const [lon] = getCellCentre(grid, index);
+    return lon > SHIPPING_LANE.westLon && lon < SHIPPING_LANE.eastLon ? isClosedMud[index] : value;
+  });
 }
 
 /** The cells further than `radiusM` from every set cell. */

@@ -31,7 +31,7 @@ export async function writeMapLayers(
     land: createPolygonFeatures(land.map((rings) => rings.map(roundCorners))),
     ...buildDepthLayers(model, MAP_SOUTH_LAT),
     seabed: buildSeabedLayer(seabedGrid, habitat, rasterisePolygons(seabedGrid, land)),
-    structures: readStructures(dataDirectory),
+    structures: readStructures(dataDirectory, model),
     places: readPlaces(dataDirectory),
   };
   const bounds = [...roundPosition([west, MAP_SOUTH_LAT]), ...roundPosition([east, MAP_NORTH_LAT])];
