@@ -14,8 +14,8 @@ const AXES = {
 const COORDINATE_PATTERN = /^([NSEW]?) ?([+-]?) ?(\d[\d. ]*?) ?([NSEW]?)$/;
 /** Degrees, then optional minutes and seconds. Only the last number may have decimals. */
 const NUMBERS_PATTERN = /^(\d+ ){0,2}\d+(\.\d*)?$/;
-/** A longitude in a pasted pair starts at its three-digit degrees. */
-const PAIR_PATTERN = /^(.*?\d.*?)(?:[,;/]\s*|\s+|(?<=S))(E?\s?1[0-8]\d(?!\d).*)$/i;
+/** A longitude in a pasted pair has three-digit degrees, then decimals or minutes. */
+const PAIR_PATTERN = /^(.*?\d.*?)(?:[,;/]\s*|\s+|(?<=S))(E?\s?1[0-8]\d\D+\d.*)$/i;
 
 /** Degrees and decimal minutes, as a chartplotter shows them: "38° 17.620′ S". */
 export function formatCoordinate(axis: Axis, valueDeg: number): string {

@@ -38,7 +38,7 @@ export function PointRow({
   return (
     <View style={[{ backgroundColor }, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider inset={48} />}
-      <View style={styles.row}>
+      <View style={[styles.row, { paddingRight: trailing ? 4 : 12 }]}>
         <Touchable
           aria-label={[name, ...badges.map(({ label }) => label)].join(', ')}
           {...pressableProps}
@@ -70,7 +70,7 @@ export function PointRow({
 const styles = StyleSheet.create({
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
     minHeight: 62,

@@ -71,12 +71,18 @@ export function SpotForm({ session }: { session: EditSession }): ReactElement {
   const position = getDraftPosition(draft);
   const isMapCovered = routeBelow !== 'index';
   const isNameErrorShown = status === 'invalid' || isNameTooLong(draft.name);
-  const mapHint = position ? 'Drag the pin to move it' : 'Hold the map to place it';
+  const isWithoutData = position !== null && findBayAt(position) === null;
+
+  function getSubtitle(): string | undefined {
+    if (isWithoutData) return NO_CURRENT_DATA_MESSAGE;
+    if (isMapCovered) return undefined;
+    return position ? 'Drag the pin to move it' : 'Hold the map to place it';
+  }
 
   return (
     <Sheet
       title={session.isNew ? 'New spot' : 'Edit spot'}
-      subtitle={isMapCovered ? undefined : mapHint}
+      subtitle={getSubtitle()}
       // In the title bar, the button and its refusal stay visible above the keyboard.
       actions={
         <ActionButton
@@ -105,8 +111,11 @@ export function SpotForm({ session }: { session: EditSession }): ReactElement {
           updateDraft((current) => setDraftCoordinateText(current, axis, text))
         }
       />
-      {position && !findBayAt(position) && (
-        <Callout tone="warning" message={NO_CURRENT_DATA_MESSAGE} />
+      {isWithoutData && (
+        <Callout
+          tone="warning"
+          message="This position is on land or outside the bays, so the spot will have no slack times."
+        />
       )}
       <View style={styles.buttons}>
         {isMapCovered && (
