@@ -11,8 +11,6 @@ export interface BaseMapData {
   depthBands: FeatureCollection<Polygon, { minDepthM: number }>;
   contours: FeatureCollection<LineString, { depthM: number; isEstimated: boolean }>;
   estimatedAreas: FeatureCollection<Polygon>;
-  /** Deeper than the survey's 40 m ceiling by an unknown amount. */
-  beyondCeilingAreas: FeatureCollection<Polygon>;
   dryingBanks: FeatureCollection<Polygon>;
   /** Stacked in file order. */
   seabed: FeatureCollection<Polygon, { kind: string }>;

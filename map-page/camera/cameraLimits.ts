@@ -12,8 +12,8 @@ import {
   unprojectPoint,
 } from '../geometry/mercator';
 
-/** The Heads, from Point Lonsdale to Portsea. */
-export const DEFAULT_CAMERA: MapCamera = { lat: -38.305, lon: 144.682, zoom: 10.6 };
+/** The Heads, from Point Lonsdale to Portsea, in the part of a phone's screen above the card. */
+export const DEFAULT_CAMERA: MapCamera = { lat: -38.33, lon: 144.672, zoom: 10.6 };
 
 export const MAX_ZOOM = 15.5;
 

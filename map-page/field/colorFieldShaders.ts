@@ -58,8 +58,7 @@ void main() {
   float knownFraction = texel.g / max(texel.a, 1e-4);
   color = mix(vec4(unknownColor, 0.85), color, smoothstep(0.45, 0.55, knownFraction));
 
-  vec2 edgeDistance = min(coordinate, vec2(textureSize(texels, 0)) - 1.0 - coordinate);
-  color.a *= smoothstep(0.0, 2.0, min(edgeDistance.x, edgeDistance.y));
+  color.a *= smoothstep(0.2, 1.0, texel.b / max(texel.a, 1e-4));
   color.a *= smoothstep(0.002, 0.08, texel.a);
   fragmentColor = vec4(color.rgb * color.a, color.a);
 }`;

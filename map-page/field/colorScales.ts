@@ -28,7 +28,7 @@ function createRampScale(ramp: ColorRamp, getOpacity: ColorScale['getOpacity']):
 /** Fades out towards slack water, so that the chart shows where little is running. */
 export const CURRENT_SCALE = createRampScale(
   CURRENT_SPEED_RAMP,
-  (speedMps) => CURRENT_OPACITY * (1 - Math.exp(-((convertMpsToKnots(speedMps) / 0.6) ** 1.5))),
+  (speedMps) => CURRENT_OPACITY * (1 - Math.exp(-((convertMpsToKnots(speedMps) / 0.55) ** 2))),
 );
 
 export const WIND_SCALE = createRampScale(WIND_SPEED_RAMP, () => WEATHER_OPACITY);

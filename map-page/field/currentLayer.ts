@@ -29,8 +29,8 @@ export function createCurrentLayer(
   updateCurrentField(field, timeMs);
   const coloredBays = currentMode === 'arrows' ? [] : field.bays;
   return {
-    colorFields: coloredBays.map(({ grid, eastMps, northMps }) =>
-      createNodeColorField(grid, CURRENT_SCALE, (node) =>
+    colorFields: coloredBays.map(({ eastMps, northMps }, bayIndex) =>
+      createNodeColorField(field.model, bayIndex, CURRENT_SCALE, (node) =>
         Math.sqrt(eastMps[node] ** 2 + northMps[node] ** 2),
       ),
     ),

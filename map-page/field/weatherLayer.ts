@@ -1,12 +1,7 @@
 import type { MapLayers } from '@/map/protocol/messages';
 import { STORM_RISK_CLASSES } from '@/map/protocol/legends';
 import { DRY_DEPTH_M } from '@/prediction/drying';
-import {
-  BOTH_BAYS_BOUNDS,
-  containsPosition,
-  RADIANS_PER_DEGREE,
-  type Bounds,
-} from '@/prediction/geometry';
+import { BOTH_BAYS_BOUNDS, containsPosition, type Bounds } from '@/prediction/geometry';
 import { getGridPosition } from '@/prediction/gridSearch';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import type { GridAxes } from '@/prediction/tidalModel';
@@ -15,7 +10,9 @@ import { getConditions, type Conditions } from '@/prediction/weather/conditions'
 import { updateConditionsField, type ConditionsField } from '@/prediction/weather/conditionsField';
 import type { WeatherGrid } from '@/prediction/weather/weatherGrid';
 import { sampleWeather, type WeatherSample } from '@/prediction/weather/weatherSample';
+import { formatHeight } from '@/units/length';
 import { formatSpeedValue } from '@/units/speed';
+import { getWindComponents } from '@/weather/windComponents';
 
 import { unprojectPoint } from '../geometry/mercator';
 import { WIND_ARROWS } from '../overlay/arrowStyles';
@@ -31,6 +28,7 @@ import {
   WAVE_SCALE,
   WIND_SCALE,
 } from './colorScales';
+import { createEdgeFade } from './edgeFade';
 import type { WaterLayer } from './waterLayer';
 
 export interface WeatherSources {
@@ -59,10 +57,16 @@ const SAMPLE_AXES: GridAxes = {
   lats: createAxis(SAMPLE_BOUNDS.south, SAMPLE_BOUNDS.north),
 };
 
+const SAMPLE_EDGE_FADE = createEdgeFade(
+  SAMPLE_AXES,
+  () => true,
+  () => true,
+);
+
 /** Returns null if the layer's quantity is unknown. */
 function formatConditions(conditions: Conditions, layers: MapLayers): string | null {
   const { wind, gustMps, waves, stormRisk } = conditions;
-  if (layers.weatherLayer === 'waves') return waves && `${waves.heightM.toFixed(1)} m`;
+  if (layers.weatherLayer === 'waves') return waves && formatHeight(waves.heightM);
   if (layers.weatherLayer === 'storm') return stormRisk && STORM_RISK_CLASSES[stormRisk].label;
   if (!wind) return null;
   const gust = gustMps === null ? '?' : formatSpeedValue(gustMps, layers.speedUnit, 0);
@@ -85,6 +89,7 @@ export function createWeatherLayer(
   ): ColorField {
     return createColorField(
       SAMPLE_AXES,
+      SAMPLE_EDGE_FADE,
       scale,
       (index) => getValue(sampleWeather(grid, getGridPosition(SAMPLE_AXES, index), timeMs)) ?? NaN,
     );
@@ -100,17 +105,17 @@ export function createWeatherLayer(
     }
     return currentField.bays.map((bay, bayIndex) => {
       const { waveHeightsM } = conditionsField.bays[bayIndex];
-      return createNodeColorField(bay.grid, WAVE_SCALE, (node) =>
+      return createNodeColorField(currentField.model, bayIndex, WAVE_SCALE, (node) =>
         bay.waterDepthsM[node] <= DRY_DEPTH_M ? null : waveHeightsM[node],
       );
     });
   }
 
   const flagScale = createWindAgainstCurrentScale(layers.colorScheme);
-  const flagFields = currentField.bays.flatMap((bay, bayIndex) => {
+  const flagFields = currentField.bays.flatMap((_bay, bayIndex) => {
     const flags = conditionsField.bays[bayIndex].windAgainstCurrentFlags;
     return flags.includes(1)
-      ? createNodeColorField(bay.grid, flagScale, (node) => flags[node])
+      ? createNodeColorField(currentField.model, bayIndex, flagScale, (node) => flags[node])
       : [];
   });
 
@@ -120,11 +125,8 @@ export function createWeatherLayer(
       const position = unprojectPoint(world);
       const wind = sampleWeather(grid, position, timeMs)?.wind;
       if (!wind || !containsPosition(SAMPLE_BOUNDS, position)) return null;
-      const fromRad = wind.fromDeg * RADIANS_PER_DEGREE;
-      return {
-        eastMps: -wind.speedMps * Math.sin(fromRad),
-        northMps: -wind.speedMps * Math.cos(fromRad),
-      };
+      const { u10Mps, v10Mps } = getWindComponents(wind.speedMps, wind.fromDeg);
+      return { eastMps: u10Mps ?? 0, northMps: v10Mps ?? 0 };
     },
     vectorStyle: layers.weatherLayer === 'storm' ? 'none' : WIND_ARROWS,
     formatValue(position) {

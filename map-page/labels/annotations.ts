@@ -43,9 +43,16 @@ export interface Annotations {
 
 /** Bounds a frame's cost with thousands of spots. The remaining dots have no pill. */
 const MAX_PILL_COUNT = 30;
+/** On the scale of speeds in m/s. */
+const WATER_COVER_COST = 0.1;
 const EDGE_MARGIN_PX = 4;
 const MARKER_SIZE_PX = 20;
 const PIN_HEIGHT_PX = 48;
+
+/** Depths would be misread among weather readouts, and a colour field all but hides the contours. */
+function hasDepthLabels({ hasReadouts, colorFields }: WaterLayer, view: View): boolean {
+  return !hasReadouts && view.zoom >= (colorFields.length > 0 ? 12 : 10);
+}
 
 function getDotFrame({ screen }: SpotDot): ScreenRectangle {
   return createCenteredRectangle(screen, 2 * DOT_RADIUS_PX, 2 * DOT_RADIUS_PX);
@@ -79,6 +86,14 @@ export function createAnnotations(
   let previousZoomStep = 0;
 
   function updateLayout(state: PageState, view: View, waterLayer: WaterLayer): void {
+    /** A pill goes over land if it can, and otherwise over the slowest water. */
+    function getPillCost(screen: Point): number {
+      const world = convertToWorld(view, screen);
+      if (isOnLand(world)) return 0;
+      const velocity = waterLayer.getVelocity(world);
+      return WATER_COVER_COST + (velocity ? Math.hypot(velocity.eastMps, velocity.northMps) : 0);
+    }
+
     const measureLabel = getMeasurer(state.layers.fontScale);
     const allDots = selectSpotDots(state.spots, state.selectedId, view);
     const leadingDots = allDots.slice(0, MAX_PILL_COUNT);
@@ -86,12 +101,16 @@ export function createAnnotations(
       ...leadingDots
         .filter((dot) => hasPill(dot, view.zoom))
         .map((dot) =>
-          createPillCandidate(dot, waterLayer.formatValue(dot.spot) ?? undefined, measureLabel),
+          createPillCandidate(
+            dot,
+            waterLayer.formatValue(dot.spot) ?? undefined,
+            measureLabel,
+            getPillCost,
+          ),
         ),
-      ...listPlaceNameCandidates(baseMap.places, view, measureLabel),
+      ...listPlaceNameCandidates(baseMap.places, view, isOnLand, measureLabel),
       ...listReadoutCandidates(waterLayer, view, isOnLand, measureLabel),
-      // Depths among wave heights or wind speeds would be misread.
-      ...(waterLayer.hasReadouts ? [] : listContourCandidates(view, measureLabel)),
+      ...(hasDepthLabels(waterLayer, view) ? listContourCandidates(view, measureLabel) : []),
     ];
     const obstacles = [
       ...state.viewport.controlFrames,
@@ -102,7 +121,6 @@ export function createAnnotations(
     const space: LabelSpace = {
       area: { ...area, x: EDGE_MARGIN_PX, width: area.width - 2 * EDGE_MARGIN_PX },
       obstacles,
-      isOnLand: (screen) => isOnLand(convertToWorld(view, screen)),
     };
     // Labels keep their sides through a pan, and choose again at each half zoom level.
     const zoomStep = Math.round(2 * view.zoom);

@@ -25,13 +25,12 @@ interface ContourAnchor extends LineAnchor {
   text: string;
 }
 
-const MIN_ZOOM = 10;
 const SPACING_PX = 240;
 const LABEL_LENGTH_PX = 30;
 /** The least ratio of chord to arc under a label. */
 const MIN_STRAIGHTNESS = 0.96;
 /** Keeps depth labels sparse where contours crowd together. */
-const GAP_PX = 26;
+const GAP_PX = 34;
 /** The survey saturates here, so deeper contours are estimates and carry no number. */
 const SURVEY_CEILING_M = 40;
 
@@ -87,7 +86,6 @@ export function createContourLabelSource(
   });
 
   return (view, measureLabel) => {
-    if (view.zoom < MIN_ZOOM) return [];
     return getAnchors(Math.round(view.zoom))
       .filter(({ world }) => isOnScreen(view, convertToScreen(view, world)))
       .map(({ world, angleRad, key, text }) => {

@@ -9,8 +9,8 @@ export interface LabelCandidate extends LabelContent {
   key: string;
   /** The frames that the label may take, best first. For rotated text, its bounding box. */
   frames: ScreenRectangle[];
-  /** Frames that lie more on this surface go before the others. */
-  preferredSurface?: 'land' | 'water';
+  /** The cost of covering a point of the screen. The free frame that costs least is taken. */
+  getCoverCost?(screen: Point): number;
   /** Clear space that the label needs around itself. */
   gapPx: number;
   angleRad?: number;
@@ -26,28 +26,26 @@ export interface PlacedLabel extends LabelCandidate {
 export interface LabelSpace {
   area: ScreenRectangle;
   obstacles: ScreenRectangle[];
-  isOnLand(screen: Point): boolean;
 }
 
-/** Where a frame is tested for land, as fractions of its width. */
+/** Where a frame's cost is sampled, as fractions of its width. */
 const SAMPLE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
 function findBestFrameIndex(
-  { frames, preferredSurface }: LabelCandidate,
+  { frames, getCoverCost }: LabelCandidate,
   isFree: (frame: ScreenRectangle) => boolean,
-  isOnLand: LabelSpace['isOnLand'],
 ): number {
-  if (!preferredSurface) return frames.findIndex(isFree);
-  const scores = frames.map((frame) => {
-    if (!isFree(frame)) return -1;
+  if (!getCoverCost) return frames.findIndex(isFree);
+  const costs = frames.map((frame) => {
+    if (!isFree(frame)) return Infinity;
     const y = frame.y + frame.height / 2;
-    return SAMPLE_FRACTIONS.filter(
-      (fraction) =>
-        isOnLand({ x: frame.x + fraction * frame.width, y }) === (preferredSurface === 'land'),
-    ).length;
+    return SAMPLE_FRACTIONS.reduce(
+      (cost, fraction) => cost + getCoverCost({ x: frame.x + fraction * frame.width, y }),
+      0,
+    );
   });
-  const bestScore = Math.max(...scores);
-  return bestScore < 0 ? -1 : scores.indexOf(bestScore);
+  const minCost = Math.min(...costs);
+  return minCost === Infinity ? -1 : costs.indexOf(minCost);
 }
 
 /**
@@ -58,7 +56,7 @@ function findBestFrameIndex(
  */
 export function placeLabels(
   candidates: LabelCandidate[],
-  { area, obstacles, isOnLand }: LabelSpace,
+  { area, obstacles }: LabelSpace,
   previousLabels: PlacedLabel[],
 ): PlacedLabel[] {
   const previousIndexes = new Map(previousLabels.map(({ key, frameIndex }) => [key, frameIndex]));
@@ -74,7 +72,7 @@ export function placeLabels(
     const frameIndex =
       previousIndex !== undefined && isFree(frames[previousIndex])
         ? previousIndex
-        : findBestFrameIndex(candidate, isFree, isOnLand);
+        : findBestFrameIndex(candidate, isFree);
     if (frameIndex >= 0) labels.push({ ...candidate, frame: frames[frameIndex], frameIndex });
   }
   return labels;

@@ -1,5 +1,13 @@
 import type { BaseMapData, PlaceKind } from '../base/baseMapData';
-import { convertToScreen, isOnScreen, projectPosition, type View } from '../geometry/mercator';
+import type { LandTest } from '../geometry/landMask';
+import {
+  convertToScreen,
+  convertToWorld,
+  isOnScreen,
+  projectPosition,
+  type Point,
+  type View,
+} from '../geometry/mercator';
 import { createCenteredRectangle } from '../geometry/rectangles';
 import type { LabelCandidate } from './labelLayout';
 import type { LabelMeasurer, LabelStyle } from './labelStyles';
@@ -21,6 +29,7 @@ const STYLE_BY_KIND: Record<PlaceKind, LabelStyle> = {
 export function listPlaceNameCandidates(
   places: BaseMapData['places'],
   view: View,
+  isOnLand: LandTest,
   measureLabel: LabelMeasurer,
 ): LabelCandidate[] {
   return places.features
@@ -36,7 +45,9 @@ export function listPlaceNameCandidates(
         createCenteredRectangle(screen, size.width, size.height),
         ...listFramesAround(screen, size, 2),
       ];
-      const preferredSurface = content.style === 'water' || kind === 'sea' ? 'water' : 'land';
-      return { ...content, key: `place:${name}:${lon}`, frames, preferredSurface, gapPx: 4 };
+      const isWaterName = content.style === 'water' || content.style === 'sea';
+      const getCoverCost = (point: Point): number =>
+        Number(isOnLand(convertToWorld(view, point)) === isWaterName);
+      return { ...content, key: `place:${name}:${lon}`, frames, getCoverCost, gapPx: 4 };
     });
 }

@@ -43,13 +43,13 @@ export function createPillCandidate(
   { spot, screen, isSelected }: SpotDot,
   value: string | undefined,
   measureLabel: LabelMeasurer,
+  getCoverCost: LabelCandidate['getCoverCost'],
 ): LabelCandidate {
   const style = isSelected ? 'selectedPill' : 'pill';
   const content: LabelContent = { style, text: spot.name, value };
   const frames = listFramesAround(screen, measureLabel(content), PILL_OFFSET_PX);
   const key = `spot:${spot.id}`;
-  // Over land a pill hides none of the current.
-  return { ...content, key, frames, preferredSurface: 'land', gapPx: 3, targetId: spot.id };
+  return { ...content, key, frames, getCoverCost, gapPx: 3, targetId: spot.id };
 }
 
 /** Returns the site or spot whose dot or pill is nearest to `screen`, within a thumb's reach. */

@@ -23,9 +23,9 @@ function getSpeedOpacity(speedMps: number): number {
 
 /** The arrows mode: length and colour both show the speed. */
 export const CURRENT_ARROWS: ArrowStyle = {
-  spacingPx: 22,
+  spacingPx: 20,
   minSpeedMps: 0.015,
-  getLengthPx: (speedMps) => Math.min(5 + 12.5 * Math.sqrt(speedMps), 23),
+  getLengthPx: (speedMps) => Math.min(4.5 + 11 * Math.sqrt(speedMps), 21),
   getFillColor: (speedMps) =>
     formatColor(sampleRamp(CURRENT_SPEED_RAMP, speedMps), getSpeedOpacity(speedMps)),
   // A darker edge keeps yellow legible on pale water, and a lighter one purple on dark water.
@@ -38,7 +38,7 @@ export const CURRENT_ARROWS: ArrowStyle = {
 
 /** Sparse arrows that add the direction to the colour mode. */
 export const DIRECTION_ARROWS: ArrowStyle = {
-  spacingPx: 32,
+  spacingPx: 28,
   minSpeedMps: CURRENT_ARROWS.minSpeedMps,
   getLengthPx: (speedMps) => Math.min(6 + 7 * Math.sqrt(speedMps), 15),
   getFillColor: (speedMps, colorScheme) =>

@@ -1,42 +1,53 @@
 import type { ColorScheme } from '@/ui/palette';
+import { convertKnotsToMps } from '@/units/speed';
 
 import { clamp } from '../geometry/clamp';
 import type { Streak } from './flowParticles';
 
-const STREAK_COLORS: Record<ColorScheme, string> = { light: '#12344F', dark: '#FFFFFF' };
-const MAX_OPACITIES: Record<ColorScheme, number> = { light: 0.7, dark: 0.9 };
+/** White shows on the colour field and on dark water, but not on pale water where little runs. */
+const FAST_COLOR = '#FFFFFF';
+const SLOW_COLORS: Record<ColorScheme, string> = { light: '#2F6F99', dark: FAST_COLOR };
+const MIN_FAST_SPEED_MPS = convertKnotsToMps(0.5);
 
 /** Streaks of similar opacity share a path, which keeps a frame to a few draw calls. */
 const OPACITY_LEVEL_COUNT = 6;
 
-/** Draws each streak with a bright head and a faint tail, so that a still frame shows direction. */
+/** A bright head and a faint tail show the direction in a still frame too. */
+const SEGMENT_STYLES = [
+  { end: 'tail', opacity: 0.42, widthPx: 0.85 },
+  { end: 'head', opacity: 0.92, widthPx: 1.2 },
+] as const;
+
+function strokeStreaks(context: CanvasRenderingContext2D, streaks: Streak[], color: string): void {
+  const levels = Array.from({ length: OPACITY_LEVEL_COUNT + 1 }, (): Streak[] => []);
+  for (const streak of streaks) {
+    const opacity = streak.opacity * clamp(0.4 + 1.3 * streak.speedMps, 0, 1);
+    levels[Math.round(opacity * OPACITY_LEVEL_COUNT)].push(streak);
+  }
+
+  context.strokeStyle = color;
+  for (let level = 1; level <= OPACITY_LEVEL_COUNT; level++) {
+    for (const { end, opacity, widthPx } of SEGMENT_STYLES) {
+      context.beginPath();
+      for (const streak of levels[level]) {
+        context.moveTo(streak.middle.x, streak.middle.y);
+        context.lineTo(streak[end].x, streak[end].y);
+      }
+      context.globalAlpha = (opacity * level) / OPACITY_LEVEL_COUNT;
+      context.lineWidth = widthPx;
+      context.stroke();
+    }
+  }
+  context.globalAlpha = 1;
+}
+
 export function drawStreaks(
   context: CanvasRenderingContext2D,
   streaks: Streak[],
   colorScheme: ColorScheme,
 ): void {
-  const levels = Array.from({ length: OPACITY_LEVEL_COUNT + 1 }, (): Streak[] => []);
-  for (const streak of streaks) {
-    const opacity = streak.opacity * clamp(0.45 + streak.speedMps, 0, 1);
-    levels[Math.round(opacity * OPACITY_LEVEL_COUNT)].push(streak);
-  }
-
-  function strokeSegments(level: number, end: 'head' | 'tail'): void {
-    context.beginPath();
-    for (const streak of levels[level]) {
-      context.moveTo(streak.middle.x, streak.middle.y);
-      context.lineTo(streak[end].x, streak[end].y);
-    }
-    const opacity = (MAX_OPACITIES[colorScheme] * level) / OPACITY_LEVEL_COUNT;
-    context.globalAlpha = end === 'head' ? opacity : 0.42 * opacity;
-    context.lineWidth = end === 'head' ? 1.25 : 0.9;
-    context.stroke();
-  }
-
-  context.strokeStyle = STREAK_COLORS[colorScheme];
-  for (let level = 1; level <= OPACITY_LEVEL_COUNT; level++) {
-    strokeSegments(level, 'tail');
-    strokeSegments(level, 'head');
-  }
-  context.globalAlpha = 1;
+  const slowStreaks = streaks.filter(({ speedMps }) => speedMps < MIN_FAST_SPEED_MPS);
+  const fastStreaks = streaks.filter(({ speedMps }) => speedMps >= MIN_FAST_SPEED_MPS);
+  strokeStreaks(context, slowStreaks, SLOW_COLORS[colorScheme]);
+  strokeStreaks(context, fastStreaks, FAST_COLOR);
 }

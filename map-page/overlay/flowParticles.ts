@@ -23,16 +23,16 @@ export interface Streak {
   opacity: number;
 }
 
-const AREA_PER_PARTICLE_PX2 = 150;
+const AREA_PER_PARTICLE_PX2 = 125;
 const MAX_PARTICLE_COUNT = 3000;
 const MIN_SPEED_MPS = 0.02;
 const FADE_DURATION_S = 0.45;
 /** A streak is as long as the particle travels in this time. */
-const STREAK_DURATION_S = 0.42;
+const STREAK_DURATION_S = 0.5;
 
 /** The exponent keeps both a 0.2 kn drift and a 6 kn race readable. */
 function getScreenSpeedPxPerS(speedMps: number): number {
-  return 40 * speedMps ** 0.65;
+  return 38 * speedMps ** 0.55;
 }
 
 function createParticle(view: View, ageFraction: number): Particle {

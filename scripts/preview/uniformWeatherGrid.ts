@@ -1,14 +1,14 @@
-import { BOTH_BAYS_BOUNDS, RADIANS_PER_DEGREE } from '@/prediction/geometry';
+import { BOTH_BAYS_BOUNDS } from '@/prediction/geometry';
 import type { WeatherGrid } from '@/prediction/weather/weatherGrid';
 import type { Wind } from '@/prediction/weather/weatherSample';
 import { HOUR_MS } from '@/time/durations';
+import { getWindComponents } from '@/weather/windComponents';
 
 /** 48 hours of one wind and one swell over both bays. A null `wind` makes the wind unknown. */
 export function createUniformWeatherGrid(runTimeMs: number, wind: Wind | null): WeatherGrid {
   const { west, south, east, north } = BOTH_BAYS_BOUNDS;
   const values = {
-    u10Mps: wind && -wind.speedMps * Math.sin(wind.fromDeg * RADIANS_PER_DEGREE),
-    v10Mps: wind && -wind.speedMps * Math.cos(wind.fromDeg * RADIANS_PER_DEGREE),
+    ...getWindComponents(wind && wind.speedMps, wind && wind.fromDeg),
     gustMps: wind && 1.4 * wind.speedMps,
     capeJPerKg: 800,
     swellHeightM: 1.8,

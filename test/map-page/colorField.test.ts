@@ -2,6 +2,7 @@ import { CURRENT_SPEED_RAMP } from '@/map/protocol/legends';
 
 import { createColorField } from '../../map-page/field/colorField';
 import { parseHexColor, sampleRamp } from '../../map-page/field/colorRamp';
+import { createEdgeFade } from '../../map-page/field/edgeFade';
 import { createGridCoordinates, getAxisCoordinate } from '../../map-page/field/gridCoordinates';
 import { PHONE_VIEW } from './fixtures';
 
@@ -18,8 +19,30 @@ describe('sampleRamp', () => {
 test('a colour field tells zero, unknown and land apart, and clamps at the maximum', () => {
   const axes = { lons: Float64Array.of(0, 1), lats: Float64Array.of(0, 1) };
   const scale = { maxValue: 2, getColor: () => [0, 0, 0], getOpacity: () => 1 };
-  const { texels } = createColorField(axes, scale, (index) => [0, NaN, null, 5][index]);
-  expect([...texels]).toEqual([0, 255, 0, 255, 0, 0, 0, 255, 0, 0, 0, 0, 255, 255, 0, 255]);
+  const { texels } = createColorField(
+    axes,
+    Uint8Array.of(7, 7, 7, 7),
+    scale,
+    (index) => [0, NaN, null, 5][index],
+  );
+  expect([...texels]).toEqual([0, 255, 7, 255, 0, 0, 7, 255, 0, 0, 0, 0, 255, 255, 7, 255]);
+});
+
+test('a field fades towards the open sea and not towards the shore or a creek without data', () => {
+  // The middle row of three, from the west: open sea, nodes, a creek without data, land.
+  const cells = '~~~nnnnnnnnn~#';
+  const axes = {
+    lons: Float64Array.from(cells, (_, index) => index),
+    lats: Float64Array.of(0, 1, 2),
+  };
+  const getCell = (index) => cells[index - cells.length] ?? '#';
+  const fade = createEdgeFade(
+    axes,
+    (index) => getCell(index) !== '#',
+    (index) => getCell(index) === 'n',
+  );
+  const nodeOpacities = [...fade].filter((_, index) => getCell(index) === 'n');
+  expect(nodeOpacities).toEqual([42, 85, 127, 170, 212, 255, 255, 255, 255]);
 });
 
 test.each([

@@ -11,7 +11,7 @@ import { createPillCandidate, findTargetId } from '../../map-page/labels/spotLab
 import { PHONE_VIEW, PROPERTY_OPTIONS } from './fixtures';
 
 const AREA = { x: 0, y: 0, width: 390, height: 844 };
-const SPACE = { area: AREA, obstacles: [], isOnLand: () => false };
+const SPACE = { area: AREA, obstacles: [] };
 
 const createDot = (id, x, y) => ({ spot: { id, name: id }, screen: { x, y }, isSelected: false });
 const createPill = (dot) => createPillCandidate(dot, '1.0', () => ({ width: 100, height: 24 }));
@@ -50,9 +50,9 @@ describe('placeLabels', () => {
     expect(frame.x + frame.width).toBeLessThan(380);
   });
 
-  test('puts a pill over land, where it hides no current', () => {
-    const space = { ...SPACE, isOnLand: ({ y }) => y > 105 };
-    const [{ frame }] = placeLabels([createPill(createDot('a', 200, 100))], space, []);
+  test('takes the frame that costs least to cover', () => {
+    const pill = { ...createPill(createDot('a', 200, 100)), getCoverCost: ({ y }) => 200 - y };
+    const [{ frame }] = placeLabels([pill], SPACE, []);
     expect(frame.y).toBeGreaterThan(105);
   });
 
