@@ -24,9 +24,9 @@ export function formatConditions({ wind, gustMps, waves }: Conditions, unit: Spe
   return `Wind ${windText}${gustText} · waves ${waves ? formatHeight(waves.heightM) : 'unknown'}`;
 }
 
-/** "Wind against the ebb" */
-export function formatOpposingWind(stream: Stream): string {
-  return `Wind against the ${stream}`;
+/** "Wind against the ebb", or "Wind against the current" for no single stream. */
+export function formatOpposingWind(stream: Stream | null): string {
+  return `Wind against the ${stream ?? 'current'}`;
 }
 
 /** "High storm risk (not a warning)" */

@@ -17,7 +17,7 @@ import {
   unpackForecast,
 } from './packedForecast';
 
-const forecastRecord = createStoredRecord<{ forecast: PackedForecast | null }>({
+export const forecastRecord = createStoredRecord<{ forecast: PackedForecast | null }>({
   key: 'forecast',
   version: 1,
   schema: z.object({ forecast: packedForecastSchema.nullable() }),

@@ -7,8 +7,8 @@ import { HOUR_MS } from '@/time/durations';
 
 /** A run of forecast hours with wind against current. */
 export interface WindEpisode extends TimeSpan {
-  /** The stream that runs at the onset. */
-  stream: Stream;
+  /** Null when the wind turns with the tide and opposes both streams. */
+  stream: Stream | null;
   strongestWind: Wind;
 }
 
@@ -19,9 +19,11 @@ export function describeWindEpisode(
   span: TimeSpan,
 ): WindEpisode {
   let strongestWind: Wind = { speedMps: 0, fromDeg: 0 };
+  const streams = new Set<Stream>();
   for (let timeMs = span.startTimeMs; timeMs < span.endTimeMs; timeMs += HOUR_MS) {
+    streams.add(getCurrent(point, timeMs).stream);
     const wind = sampleWeather(grid, point.position, timeMs)?.wind;
     if (wind && wind.speedMps > strongestWind.speedMps) strongestWind = wind;
   }
-  return { ...span, stream: getCurrent(point, span.startTimeMs).stream, strongestWind };
+  return { ...span, stream: streams.size === 1 ? [...streams][0] : null, strongestWind };
 }

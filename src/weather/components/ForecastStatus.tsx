@@ -25,7 +25,7 @@ const FAILURE_TEXTS: Record<ForecastFailure, string> = {
 
 function formatAge(ageMs: number): string {
   if (ageMs < MINUTE_MS) return 'just now';
-  return `${formatDuration(ageMs < HOUR_MS ? ageMs : ageMs - (ageMs % HOUR_MS))} ago`;
+  return `${formatDuration(ageMs < HOUR_MS ? ageMs : Math.round(ageMs / HOUR_MS) * HOUR_MS)} ago`;
 }
 
 /** The forecast's age, or the reason that there is none, with a refresh button. */

@@ -105,19 +105,19 @@ export function ForecastStrip({ hours, dayRange }: ForecastStripProps): ReactEle
   }
 
   return (
-    <View aria-hidden testID="forecast-strip" style={styles.strip}>
+    <View aria-hidden style={styles.strip}>
       <LaneTitle>Wind and gusts, {speedUnit}</LaneTitle>
       <HourLane
         slots={slots}
         height={WIND_BAR_HEIGHT + 2 * LABEL_HEIGHT + 4}
-        hasHazardPattern
+        patternHeight={WIND_BAR_HEIGHT}
         renderHour={renderWind}
       />
       <LaneTitle>Waves, m</LaneTitle>
       <HourLane
         slots={slots}
         height={WAVE_BAR_HEIGHT + LABEL_HEIGHT + 4}
-        hasHazardPattern
+        patternHeight={WAVE_BAR_HEIGHT}
         renderHour={renderWaves}
       />
       <LaneTitle>Storm risk, not a warning</LaneTitle>

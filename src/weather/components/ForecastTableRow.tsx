@@ -121,7 +121,7 @@ export const ForecastTableRow = memo(function ForecastTableRow(
 });
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-start', paddingHorizontal: GUTTER, paddingVertical: 6 },
+  header: { alignItems: 'flex-start', paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
   row: {
     gap: 2,
     paddingHorizontal: GUTTER,

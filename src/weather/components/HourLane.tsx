@@ -17,8 +17,8 @@ export interface HourSlot {
 interface HourLaneProps {
   slots: HourSlot[];
   height: number;
-  /** Hatches the hours with wind against current. */
-  hasHazardPattern?: boolean;
+  /** The height to which hours with wind against current are hatched. */
+  patternHeight?: number;
   renderHour(conditions: Conditions, isLabelled: boolean): ReactNode;
 }
 
@@ -32,15 +32,15 @@ interface HourBarProps {
 /** A known value always has a bar, so that calm differs from unknown. */
 const MIN_BAR_HEIGHT = 2;
 
-function HazardPattern({ slots }: { slots: HourSlot[] }): ReactElement {
+function HazardPattern({ slots, height }: { slots: HourSlot[]; height: number }): ReactElement {
   const { danger } = usePalette();
   const patternId = useId().replace(/\W/g, '');
   const slotPercent = 100 / slots.length;
   return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Svg width="100%" height={height} style={styles.pattern}>
       <Defs>
         <Pattern id={patternId} width={8} height={8} patternUnits="userSpaceOnUse">
-          <Path d="M-2 2L2 -2M0 8L8 0M6 10L10 6" stroke={danger} strokeOpacity={0.35} />
+          <Path d="M-2 2L2 -2M0 8L8 0M6 10L10 6" stroke={danger} strokeOpacity={0.6} />
         </Pattern>
       </Defs>
       {slots.map(
@@ -63,16 +63,26 @@ function HazardPattern({ slots }: { slots: HourSlot[] }): ReactElement {
 export function HourLane({
   slots,
   height,
-  hasHazardPattern = false,
+  patternHeight,
   renderHour,
 }: HourLaneProps): ReactElement {
   const palette = usePalette();
   const missingStyle = { backgroundColor: applyOpacity(palette.fill, 0.6) };
+  const hazardStyle = patternHeight !== undefined && {
+    backgroundColor: applyOpacity(palette.danger, 0.08),
+  };
   return (
     <View style={[styles.lane, { height, borderColor: palette.separator }]}>
-      {hasHazardPattern && <HazardPattern slots={slots} />}
+      {patternHeight !== undefined && <HazardPattern slots={slots} height={patternHeight} />}
       {slots.map(({ timeMs, conditions, isLabelled }) => (
-        <View key={timeMs} style={[styles.slot, !conditions && missingStyle]}>
+        <View
+          key={timeMs}
+          style={[
+            styles.slot,
+            !conditions && missingStyle,
+            conditions?.isWindAgainstCurrent && hazardStyle,
+          ]}
+        >
           {conditions && renderHour(conditions, isLabelled)}
         </View>
       ))}
@@ -104,6 +114,7 @@ export function HourLabel({ text, color }: { text: string; color?: ColorRole }):
 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
+  pattern: { position: 'absolute', bottom: 0 },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { position: 'absolute', bottom: 0, left: '12%', right: '12%', borderRadius: 2 },
   solidBar: { position: 'absolute', bottom: 0, width: '100%', borderRadius: 2 },

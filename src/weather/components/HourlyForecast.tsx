@@ -1,53 +1,68 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LockedFeatureCard } from '@/billing/components/LockedFeatureCard';
 import { useIsAllowed } from '@/billing/entitlementStore';
-import { AppText } from '@/ui/AppText';
-import { Card } from '@/ui/Card';
-import { SectionTitle } from '@/ui/SectionTitle';
+import type { PredictionPoint } from '@/prediction/predictionPoint';
+import { getHourlyConditions } from '@/prediction/weather/conditions';
+import type { DayRange } from '@/time/melbourneTime';
+import { RowGroup } from '@/ui/RowGroup';
 import { GUTTER } from '@/ui/theme';
 
+import { getFetchTable } from '../fetchTableStore';
 import { useForecast } from '../useForecast';
-import { DayForecast, type DayForecastProps } from './DayForecast';
+import { DayForecast } from './DayForecast';
 import { ForecastStatus } from './ForecastStatus';
+import { ForecastTable } from './ForecastTable';
 
-/** The weather section of Site Detail, in every tier and forecast state. */
-export function HourlyForecast(props: Omit<DayForecastProps, 'grid'>): ReactElement {
+interface HourlyForecastProps {
+  point: PredictionPoint;
+  dayRange: DayRange;
+  /** Placed between the chart and the long hourly table, in every state. */
+  children?: ReactNode;
+}
+
+const LIMITS_NOTE =
+  'Storm risk is not a warning: check the Bureau of Meteorology. The 25 km global models (ECMWF and NOAA) miss local effects such as sea breezes. Waves are estimates, not yet checked against buoys, and single waves can be twice as high.';
+
+/** The weather sections of Site Detail, in every tier and forecast state. */
+export function HourlyForecast({ point, dayRange, children }: HourlyForecastProps): ReactElement {
   const isAllowed = useIsAllowed('weather');
   const { grid } = useForecast();
-  if (!isAllowed) {
-    return (
-      <LockedFeatureCard
-        feature="weather"
-        title="Wind and waves"
-        description="Wind, gusts, waves and storm risk by the hour, and when the wind stands against the current."
-      />
-    );
-  }
+  const { startTimeMs, endTimeMs } = dayRange;
+  const hours = useMemo(
+    () =>
+      isAllowed && grid
+        ? getHourlyConditions(point, getFetchTable(), grid, startTimeMs, endTimeMs)
+        : [],
+    [isAllowed, point, grid, startTimeMs, endTimeMs],
+  );
+
   return (
-    <View style={styles.section}>
-      <SectionTitle>Wind and waves</SectionTitle>
-      <Card>
-        {grid && <DayForecast {...props} grid={grid} />}
-        <View style={styles.status}>
-          <ForecastStatus />
-        </View>
-      </Card>
-      {grid && (
-        <AppText variant="caption" color="secondaryText" style={styles.notes}>
-          The forecast comes from 25 km global models (ECMWF and NOAA), which miss local effects
-          such as sea breezes. Waves are estimated on your phone and are not yet checked against
-          buoys; single waves can be twice as high. Storm risk is not a warning: check the Bureau of
-          Meteorology before you go.
-        </AppText>
+    <>
+      {isAllowed && (
+        <RowGroup title="Wind and waves">
+          <View style={styles.status}>
+            <ForecastStatus />
+          </View>
+          {grid && <DayForecast point={point} dayRange={dayRange} grid={grid} hours={hours} />}
+        </RowGroup>
       )}
-    </View>
+      {children}
+      {hours.length > 0 && (
+        <RowGroup title="Forecast by the hour" footnote={LIMITS_NOTE}>
+          <ForecastTable key={startTimeMs} hours={hours} dayRange={dayRange} />
+        </RowGroup>
+      )}
+      {!isAllowed && (
+        <LockedFeatureCard
+          feature="weather"
+          title="Wind and waves"
+          description="Wind, gusts, waves and storm risk by the hour, and when the wind stands against the current."
+        />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: 8 },
-  status: { paddingHorizontal: GUTTER, paddingVertical: 10 },
-  notes: { paddingHorizontal: GUTTER },
-});
+const styles = StyleSheet.create({ status: { paddingHorizontal: GUTTER, paddingVertical: 8 } });

@@ -21,6 +21,8 @@ interface OpposingWindSummaryProps {
   dayRange: DayRange;
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Claims no more than the forecast's known hours show. */
 function formatAbsence(hours: Conditions[], { startTimeMs, endTimeMs }: DayRange): string {
   if (hours.some(({ wind }) => wind === null)) {
@@ -48,12 +50,12 @@ export function OpposingWindSummary({
       {episodes.map((episode) => {
         const title = formatOpposingWind(episode.stream);
         const range = formatWindowRange(episode, dayRange.startTimeMs).replaceAll(':00', '');
-        const detail = `${range} · ${formatWind(episode.strongestWind, speedUnit)}`;
+        const windText = formatWind(episode.strongestWind, speedUnit);
         return (
           <View
             key={episode.startTimeMs}
             accessible
-            aria-label={formatForSpeech(`${title}, ${detail}`)}
+            aria-label={formatForSpeech(`${title}, about ${range}, ${windText}`)}
             style={[styles.episode, { backgroundColor }]}
           >
             <Icon name="warning" color="danger" />
@@ -61,7 +63,9 @@ export function OpposingWindSummary({
               <AppText isBold color="danger">
                 {title}
               </AppText>
-              <AppText variant="secondary">{detail}</AppText>
+              <AppText variant="secondary">
+                About {range} · {windText.replaceAll(' ', NO_BREAK_SPACE)}
+              </AppText>
             </View>
           </View>
         );
