@@ -6,18 +6,19 @@ import type { SpeedUnit } from '@/units/speed';
 import { formatOpposingWind, formatWind } from '@/weather/conditionsText';
 import { describeWindEpisode } from '@/weather/windEpisodes';
 
+import { getAlertId } from './alertId';
 import type { AlertPlan, PlannedAlert, PlannedSlackAlert, PlannedWindAlert } from './alertPlan';
 
 const RENEWAL_SENTENCE = 'Open Bayturn to schedule more alerts.';
 
-/** "Slack at 6:12 pm" or "Wind against the ebb from 7:00 pm". Another day than `nowMs` is named. */
+/** "Slack at 6:12 pm" or "Wind against the ebb from about 7 pm". Another day than `nowMs` is named. */
 export function formatAlertEvent(alert: PlannedAlert, nowMs: number): string {
   const timeText = formatTimeWithDay(alert.eventTimeMs, nowMs);
   if (alert.kind === 'slack') {
     return `${alert.slack.type === 'lull' ? 'Lull' : 'Slack'} at ${timeText}`;
   }
   const { stream } = describeWindEpisode(alert.point, alert.grid, alert.span);
-  return `${formatOpposingWind(stream)} ${alert.eventTimeMs < nowMs ? 'since' : 'from'} ${timeText}`;
+  return `${formatOpposingWind(stream)} ${alert.eventTimeMs < nowMs ? 'since' : 'from'} about ${timeText.replace(':00', '')}`;
 }
 
 function listSlackSentences({ slack, point, fireAtMs }: PlannedSlackAlert): string[] {
@@ -64,8 +65,4 @@ export function toScheduledAlert(
     title: `${target.name} · ${formatAlertEvent(alert, fireAtMs)}`,
     body: sentences.join(' '),
   };
-}
-
-export function getAlertId({ kind, target, eventTimeMs, fireAtMs }: PlannedAlert): string {
-  return [kind, target.id, eventTimeMs, fireAtMs].join('_');
 }

@@ -5,12 +5,13 @@ import { getTidalModel } from '@/services/tidalModelStore';
 import { settingsRecord } from '@/settings/settingsStore';
 import { getTargets } from '@/spots/targets';
 import { isSunUp } from '@/time/daylight';
-import { SECOND_MS } from '@/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { getForecastGrid } from '@/weather/forecastStore';
 
+import { getAlertId, isAlertOverdue } from './alertId';
 import type { AlertPlan, PlannedAlert } from './alertPlan';
 import { alertStore, publishAlertPlan, rereadAlertPermission } from './alertStore';
-import { getAlertId, toScheduledAlert } from './alertText';
+import { toScheduledAlert } from './alertText';
 import { announcedEpisodesRecord, recordAnnouncedEpisodes } from './announcedEpisodeStore';
 import { planAlerts } from './planAlerts';
 import { remindersRecord, updateReminders } from './reminderStore';
@@ -36,20 +37,14 @@ function createPlan(nowMs: number): Promise<AlertPlan> {
   );
 }
 
-/** Android may deliver an alert late. One that is due keeps its place until its event. */
-function listOverdueAlerts(nowMs: number): PlannedAlert[] {
-  return (alertStore.plan?.alerts ?? []).filter(
-    ({ fireAtMs, eventTimeMs }) => fireAtMs <= nowMs && eventTimeMs > nowMs,
-  );
-}
-
 async function cancelOtherAlerts(
   scheduler: AlertScheduler,
   pendingIds: string[],
-  keptAlerts: PlannedAlert[],
+  plan: AlertPlan,
+  nowMs: number,
 ): Promise<void> {
-  const keptIds = new Set(keptAlerts.map(getAlertId));
-  const obsoleteIds = pendingIds.filter((id) => !keptIds.has(id));
+  const plannedIds = new Set(plan.alerts.map(getAlertId));
+  const obsoleteIds = pendingIds.filter((id) => !plannedIds.has(id) && !isAlertOverdue(id, nowMs));
   if (obsoleteIds.length === 0) return;
   if (obsoleteIds.length === pendingIds.length) await scheduler.cancelAllAlerts();
   else await Promise.all(obsoleteIds.map((id) => scheduler.cancelAlert(id)));
@@ -63,10 +58,7 @@ async function applyPlan(services: Services, plan: AlertPlan, nowMs: number): Pr
   const { alertScheduler, clock } = services;
   const pendingIds = await alertScheduler.getPendingAlertIds();
   const knownIds = new Set([...pendingIds, ...(alertStore.plan?.alerts ?? []).map(getAlertId)]);
-  await cancelOtherAlerts(alertScheduler, pendingIds, [
-    ...plan.alerts,
-    ...listOverdueAlerts(nowMs),
-  ]);
+  await cancelOtherAlerts(alertScheduler, pendingIds, plan, nowMs);
 
   const scheduledAlerts: PlannedAlert[] = [];
   try {
@@ -89,6 +81,8 @@ export async function rescheduleAlerts(services: Services): Promise<void> {
     const nowMs = services.clock.getTimeMs();
     await updateReminders(settingsRecord.state.value.slackLeadMin, nowMs);
     const plan = alertStore.permission === 'granted' ? await createPlan(nowMs) : EMPTY_PLAN;
+    // The system can suspend the app between time slices, and the plan is then out of date.
+    if (services.clock.getTimeMs() - nowMs > MINUTE_MS) return await rescheduleAlerts(services);
     await applyPlan(services, plan, nowMs);
     publishAlertPlan(plan);
     alertStore.hasFailed = false;

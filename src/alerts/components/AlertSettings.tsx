@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { LockedFeatureCard } from '@/billing/components/LockedFeatureCard';
 import { useIsAllowed } from '@/billing/entitlementStore';
 import {
   SLACK_LEAD_RANGE_MIN,
@@ -14,6 +13,8 @@ import { RowGroup } from '@/ui/RowGroup';
 import { SliderRow } from '@/ui/SliderRow';
 import { SwitchRow } from '@/ui/SwitchRow';
 
+import { LockedWindAlertsCard } from './LockedWindAlertsCard';
+
 export function AlertSettings(): ReactElement {
   const settings = useSettings();
   const areWindAlertsAllowed = useIsAllowed('windAlerts');
@@ -21,7 +22,7 @@ export function AlertSettings(): ReactElement {
     <>
       <RowGroup
         title="Slack"
-        footnote="Counted back from the turn. The window opens before the turn, so allow for that and for gearing up."
+        footnote="The time counts back from the turn. The window opens earlier, so allow for that and for gearing up."
       >
         <SliderRow
           {...SLACK_LEAD_RANGE_MIN}
@@ -32,7 +33,7 @@ export function AlertSettings(): ReactElement {
         />
         <SwitchRow
           title="Daylight slacks only"
-          subtitle="Reminders arrive at any hour"
+          subtitle="Reminders still arrive at night"
           isOn={settings.areSlackAlertsDaylightOnly}
           onChange={(areSlackAlertsDaylightOnly) => updateSettings({ areSlackAlertsDaylightOnly })}
         />
@@ -58,11 +59,7 @@ export function AlertSettings(): ReactElement {
           )}
         </RowGroup>
       ) : (
-        <LockedFeatureCard
-          feature="windAlerts"
-          title="Wind against current"
-          description="An alert before the forecast wind stands against the current."
-        />
+        <LockedWindAlertsCard />
       )}
     </>
   );

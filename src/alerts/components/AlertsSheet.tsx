@@ -13,6 +13,7 @@ import { Sheet } from '@/ui/Sheet';
 import { remindersRecord } from '../reminderStore';
 import { AlertSettings } from './AlertSettings';
 import { AlertTargetList } from './AlertTargetList';
+import { LockedWindAlertsCard } from './LockedWindAlertsCard';
 import { NextAlertList } from './NextAlertList';
 import { NotificationNotice } from './NotificationNotice';
 import { ReminderList } from './ReminderList';
@@ -41,11 +42,7 @@ export function AlertsSheet(): ReactElement {
           title="Slack alerts"
           description="An alert before each slack at the sites and spots you choose, or a reminder for one window."
         />
-        <LockedFeatureCard
-          feature="windAlerts"
-          title="Wind against current"
-          description="An alert before the forecast wind stands against the current."
-        />
+        <LockedWindAlertsCard />
       </Sheet>
     );
   }

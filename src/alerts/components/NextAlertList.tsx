@@ -10,6 +10,7 @@ import { ListRow } from '@/ui/ListRow';
 import { LoadingState } from '@/ui/LoadingState';
 import { RowGroup } from '@/ui/RowGroup';
 
+import { getAlertId } from '../alertId';
 import {
   type AlertPlan,
   isReminderAlert,
@@ -17,7 +18,7 @@ import {
   type PlannedAlert,
 } from '../alertPlan';
 import { alertStore, useAlertPlan } from '../alertStore';
-import { formatAlertEvent, getAlertId } from '../alertText';
+import { formatAlertEvent } from '../alertText';
 import { openAlertTarget } from '../startAlerts';
 
 const COLLAPSED_ROW_COUNT = 3;
