@@ -1,6 +1,16 @@
 import { MAP_SCENES } from './mapScenes';
+import { PLANNER_SCENES } from './plannerScenes';
 import { SETTINGS_SCENES } from './settingsScenes';
 import { SPOTS_SCENES } from './spotsScenes';
 import type { Scene } from './scene';
+import { TRACK_SCENES } from './trackScenes';
+import { WEATHER_SCENES } from './weatherScenes';
 
-export const SCENES: Scene[] = [...MAP_SCENES, ...SPOTS_SCENES, ...SETTINGS_SCENES];
+export const SCENES: Scene[] = [
+  ...MAP_SCENES,
+  ...SPOTS_SCENES,
+  ...TRACK_SCENES,
+  ...PLANNER_SCENES,
+  ...WEATHER_SCENES,
+  ...SETTINGS_SCENES,
+];
