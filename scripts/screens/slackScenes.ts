@@ -5,7 +5,7 @@ import type { Scene } from './scene';
 const SPOTS = [
   { id: 'wreck', name: 'William Salthouse wreck, western mooring', lat: -38.2728, lon: 144.7051 },
   { id: 'basin', name: 'Snapper ground', lat: -38.1, lon: 144.9 },
-  { id: 'bank', name: 'Tooradin flats', lat: -38.25, lon: 145.42 },
+  { id: 'bank', name: 'Northern flats', lat: -38.24, lon: 145.33 },
   { id: 'land', name: 'Boat ramp car park', lat: -38.39, lon: 144.84 },
 ].map((spot) => ({ ...spot, isHidden: false, source: 'map', createdAtMs: 0 }));
 
@@ -16,10 +16,14 @@ async function selectFollowed(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'Followed' }).click();
 }
 
+async function expandSheet(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Resize sheet' }).click();
+}
+
 /** Expands the sheet, and scrolls the element with `text` to its top. */
 function createScrollAction(text: string | RegExp): (page: Page) => Promise<void> {
   return async (page) => {
-    await page.getByRole('button', { name: 'Resize sheet' }).click();
+    await expandSheet(page);
     await page
       .locator('#sheet-frame')
       .getByText(text)
@@ -31,11 +35,11 @@ function createScrollAction(text: string | RegExp): (page: Page) => Promise<void
 export const SLACK_SCENES: Scene[] = [
   { name: 'slack-list-free', route: '/slack' },
   { name: 'slack-list-currents', route: '/slack', parameters: CURRENTS },
-  { name: 'slack-list-window-open', route: '/slack', parameters: { now: '2027-01-09T07:10:00Z' } },
+  { name: 'slack-list-mid-ebb', route: '/slack', parameters: { now: '2027-01-09T08:00:00Z' } },
   { name: 'slack-list-followed', route: '/slack', records: RECORDS, prepare: selectFollowed },
   { name: 'slack-list-nothing-followed', route: '/slack', prepare: selectFollowed },
   { name: 'site', route: '/site/popes-eye' },
-  { name: 'site-free', route: '/site/the-rip', prepare: createScrollAction('kn now') },
+  { name: 'site-free', route: '/site/the-rip', prepare: expandSheet },
   {
     name: 'site-day',
     route: '/site/popes-eye',
@@ -60,14 +64,14 @@ export const SLACK_SCENES: Scene[] = [
     route: '/site/basin',
     records: RECORDS,
     parameters: CURRENTS,
-    prepare: createScrollAction('kn now'),
+    prepare: expandSheet,
   },
   {
     name: 'site-drying-bank',
     route: '/site/bank',
     records: RECORDS,
     parameters: CURRENTS,
-    prepare: createScrollAction('kn now'),
+    prepare: expandSheet,
   },
   { name: 'site-no-data', route: '/site/land', records: RECORDS },
   { name: 'site-deleted', route: '/site/deleted' },

@@ -24,7 +24,7 @@ export const SPRING_NEAP_TEXTS: Record<SpringNeapPhase, { name: string; meaning:
   towardsSprings: { name: 'Towards springs', meaning: 'Tides growing' },
 };
 
-/** "12 m deep", "Over 40 m deep" or "Dries 0.6 m (estimated)", at chart datum. */
+/** "About 12 m deep", "Over 40 m deep" or "Dries 0.6 m (estimated)", at chart datum. */
 export function formatDepth({ depthM, confidence }: PredictionPoint): string {
   const suffix = confidence.depthQuality === 'estimated' ? ' (estimated)' : '';
   if (depthM > SURVEY_CEILING_M) return `Over ${SURVEY_CEILING_M} m deep${suffix}`;
@@ -32,7 +32,8 @@ export function formatDepth({ depthM, confidence }: PredictionPoint): string {
     return `Drops to over ${SURVEY_CEILING_M} m`;
   }
   if (depthM < 0) return `Dries ${formatHeight(-depthM)}${suffix}`;
-  return `${depthM < 2 ? formatHeight(depthM) : `${Math.round(depthM)} m`} deep${suffix}`;
+  const depthText = depthM < 2 ? formatHeight(depthM) : `${Math.round(depthM)} m`;
+  return suffix ? `${depthText} deep${suffix}` : `About ${depthText} deep`;
 }
 
 /** What the user must know about the slack times at `point`, beyond their uncertainty. */

@@ -11,6 +11,8 @@ const HISTORY_MS = 2 * HOUR_MS;
 const FULL_RANGE_MS = 15 * HOUR_MS;
 /** A range that ends early starts earlier, so that it shows the shape of a whole stream. */
 const MIN_RANGE_MS = 8 * HOUR_MS;
+/** Keeps the marker off the right edge where no window ends the range. */
+const MARKER_MARGIN_MS = HOUR_MS;
 const MIN_INTERVAL_COUNT = 45;
 const MAX_STEP_MS = 30 * MINUTE_MS;
 
@@ -25,9 +27,11 @@ export function getCardCurveRange(
   slack: Slack | null,
   isDayCurveAllowed: boolean,
 ): TimeSpan {
-  const startTimeMs = Math.floor(nowMs / RANGE_STEP_MS) * RANGE_STEP_MS - HISTORY_MS;
+  const stepTimeMs = Math.floor(nowMs / RANGE_STEP_MS) * RANGE_STEP_MS;
+  const startTimeMs = stepTimeMs - HISTORY_MS;
   if (isDayCurveAllowed) return { startTimeMs, endTimeMs: startTimeMs + FULL_RANGE_MS };
-  const endTimeMs = Math.max(nowMs, slack?.window?.endTimeMs ?? slack?.timeMs ?? nowMs);
+  const endTimeMs =
+    slack?.window?.endTimeMs ?? Math.max(slack?.timeMs ?? nowMs, stepTimeMs + MARKER_MARGIN_MS);
   return { startTimeMs: Math.min(startTimeMs, endTimeMs - MIN_RANGE_MS), endTimeMs };
 }
 

@@ -1,6 +1,6 @@
 import type { SlackConfidence } from '@/prediction/confidence';
 import type { Current, Stream } from '@/prediction/current';
-import type { Slack, SlackOutlook, SlackType } from '@/prediction/slacks';
+import type { Slack, SlackType } from '@/prediction/slacks';
 import { containsTime, type SlackWindow } from '@/prediction/slackWindows';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDuration, formatTimeRange, formatTimeWithDay } from '@/time/formatTime';
@@ -61,34 +61,28 @@ export function formatWindowDuration(window: WindowEdges): string {
   return durationMs < MINUTE_MS ? 'Under 1 min' : formatDuration(durationMs);
 }
 
-/** "Window open · 12 min left", for a window that holds `nowMs`. */
-export function formatOpenWindow(window: SlackWindow, nowMs: number): string {
-  const { endTimeMs } = roundWindow(window);
-  if (endTimeMs === null) return 'Window open';
+/** "Window open · 12 min left", for a window that holds `nowMs`. Null unless it has an end. */
+export function formatOpenWindow(window: SlackWindow | null, nowMs: number): string | null {
+  const endTimeMs = window && roundWindow(window).endTimeMs;
+  if (endTimeMs === null) return null;
   const remainingMs = endTimeMs - nowMs;
   return remainingMs < MINUTE_MS
     ? 'Window closing'
     : `Window open · ${formatDuration(remainingMs)} left`;
 }
 
-/** The open window's text, if `formatCountdown` omits it because it is not the next slack's. */
-export function formatEarlierWindow(
-  { slack, openWindow }: SlackOutlook,
-  nowMs: number,
-): string | null {
-  if (!openWindow || (slack && containsTime(openWindow, slack.timeMs))) return null;
-  return formatOpenWindow(openWindow, nowMs);
-}
-
-/** "in 2 h 37 min", or the time left once the slack's own window is open and has an end. */
-export function formatCountdown({ timeMs, window }: Slack, nowMs: number): string {
-  if (window && window.endTimeMs !== null && containsTime(window, nowMs)) {
-    return formatOpenWindow(window, nowMs);
-  }
+/** "in 2 h 37 min", "now" or "12 min ago". */
+export function formatTimeToSlack({ timeMs }: Slack, nowMs: number): string {
   if (Math.abs(timeMs - nowMs) < MINUTE_MS) return 'now';
   return timeMs > nowMs
     ? `in ${formatDuration(timeMs - nowMs)}`
     : `${formatDuration(nowMs - timeMs)} ago`;
+}
+
+/** For a single line: the time left while the slack's window is open, else the time to the slack. */
+export function formatCountdown(slack: Slack, nowMs: number): string {
+  const openWindow = slack.window && containsTime(slack.window, nowMs) ? slack.window : null;
+  return formatOpenWindow(openWindow, nowMs) ?? formatTimeToSlack(slack, nowMs);
 }
 
 /** "±30 min" or "±1 h 15 min". */

@@ -14,6 +14,8 @@ import { listCaveats } from '../detailText';
 
 export function ConfidenceNote({ point }: { point: PredictionPoint }): ReactElement {
   const { isCheckedAgainstTable } = point.confidence;
+  // A number stays on the same line as its unit.
+  const headline = formatConfidence(point.confidence).replace(/(\d) /g, '$1\u00A0');
   return (
     <RowGroup title="How sure are these times?">
       <Touchable onPress={() => router.push('/about')} style={styles.note}>
@@ -23,7 +25,7 @@ export function ConfidenceNote({ point }: { point: PredictionPoint }): ReactElem
             color={isCheckedAgainstTable ? 'slack' : 'warning'}
           />
           <AppText isBold style={styles.headline}>
-            {formatConfidence(point.confidence)}
+            {headline}
           </AppText>
         </View>
         {listCaveats(point).map((caveat) => (

@@ -1,24 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Current } from '@/prediction/current';
 import { useSettings } from '@/settings/settingsStore';
-import { formatForSpeech, formatStream } from '@/slack/slackText';
+import { OpenWindowBadge } from '@/slack/components/OpenWindowBadge';
+import { formatForSpeech, formatOpenWindow, formatStream } from '@/slack/slackText';
 import { getStreamColor } from '@/slack/streamColor';
+import type { LiveOutlook } from '@/slack/useSlackOutlook';
 import { AppText } from '@/ui/AppText';
 import { formatSpeed, formatSpeedValue } from '@/units/speed';
 
 import { DirectionDial } from './DirectionDial';
 
-export function CurrentReadout({ current }: { current: Current }): ReactElement {
+export function CurrentReadout({ outlook }: { outlook: LiveOutlook }): ReactElement {
+  const { current, openWindow, nowMs } = outlook;
   const { speedUnit } = useSettings();
   const streamText = formatStream(current);
   const speedText = formatSpeed(current.speedMps, speedUnit);
+  const sentences = [`Current now ${speedText}`, streamText, formatOpenWindow(openWindow, nowMs)];
   return (
     <View
       accessible
       role="group"
-      aria-label={formatForSpeech(`Current now ${speedText}. ${streamText}`)}
+      aria-label={formatForSpeech(sentences.filter(Boolean).join('. '))}
       style={styles.readout}
     >
       <View style={styles.text}>
@@ -31,6 +34,7 @@ export function CurrentReadout({ current }: { current: Current }): ReactElement 
         <AppText color={getStreamColor(current)} isBold>
           {streamText}
         </AppText>
+        <OpenWindowBadge outlook={outlook} />
       </View>
       <DirectionDial current={current} />
     </View>

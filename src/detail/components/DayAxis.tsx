@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLimitMps, useSettings } from '@/settings/settingsStore';
 import { getCalendarDate, getInstantMs } from '@/time/melbourneTime';
 import { AppText } from '@/ui/AppText';
+import { SwatchLegend } from '@/ui/SwatchLegend';
 import { GUTTER, usePalette } from '@/ui/theme';
 import { formatSpeedLimit } from '@/units/speed';
 
@@ -62,18 +63,7 @@ export const DayAxis = memo(function DayAxis({
           </AppText>
         ))}
       </View>
-      <View aria-hidden style={styles.legend}>
-        {legendItems.map(({ label, color }) => (
-          <View key={label} style={styles.legendItem}>
-            <View
-              style={[styles.swatch, { backgroundColor: color, borderColor: palette.separator }]}
-            />
-            <AppText variant="caption" color="secondaryText">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <SwatchLegend items={legendItems} />
       {clockChangeText && (
         <AppText variant="caption" color="warning" isBold style={styles.clockChange}>
           {clockChangeText}
@@ -87,14 +77,5 @@ const styles = StyleSheet.create({
   axis: { gap: 6, paddingTop: 6, paddingBottom: 12 },
   ticks: { height: 20 },
   tick: { position: 'absolute', width: LABEL_WIDTH, textAlign: 'center' },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: 12,
-    paddingHorizontal: 8,
-  },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  swatch: { width: 10, height: 10, borderRadius: 3, borderWidth: StyleSheet.hairlineWidth },
   clockChange: { paddingHorizontal: GUTTER, textAlign: 'center' },
 });

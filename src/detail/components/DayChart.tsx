@@ -7,7 +7,7 @@ import type { PredictionPoint } from '@/prediction/predictionPoint';
 import { useNowMs } from '@/services/clockStore';
 import { useLimitMps, useSettings } from '@/settings/settingsStore';
 import { formatForSpeech, formatStreamSpeed } from '@/slack/slackText';
-import type { Daylight } from '@/time/daylight';
+import { getDaylight } from '@/time/daylight';
 import { MINUTE_MS } from '@/time/durations';
 import { formatTime } from '@/time/formatTime';
 import { getInstantMs, getTimeOfDay } from '@/time/melbourneTime';
@@ -34,12 +34,11 @@ const SCROLL_ACTIVATION_DISTANCE = 10;
 interface DayChartProps {
   point: PredictionPoint;
   day: DaySummary;
-  daylight: Daylight;
   selectedDay: SelectedDay;
 }
 
 /** The day's curve with its cursor. The cursor is local state, so a scrub renders only this. */
-export function DayChart({ point, day, daylight, selectedDay }: DayChartProps): ReactElement {
+export function DayChart({ point, day, selectedDay }: DayChartProps): ReactElement {
   const palette = usePalette();
   const nowMs = useNowMs();
   const limitMps = useLimitMps();
@@ -47,6 +46,8 @@ export function DayChart({ point, day, daylight, selectedDay }: DayChartProps): 
   const [width, handleLayout] = useLayoutWidth();
   const [chosenTimeMs, setChosenTimeMs] = useState(selectedDay.linkedTimeMs);
   const scale = useMemo(() => createChartScale(day, limitMps, width), [day, limitMps, width]);
+  const { date } = selectedDay;
+  const daylight = useMemo(() => getDaylight(date, point.position), [date, point]);
   const spokenSummary = useMemo(() => formatSpokenCurve(day, speedUnit), [day, speedUnit]);
 
   // On another day the cursor keeps its time of day.
@@ -54,7 +55,7 @@ export function DayChart({ point, day, daylight, selectedDay }: DayChartProps): 
   const cursorTimeMs =
     anchorTimeMs >= day.startTimeMs && anchorTimeMs < day.endTimeMs
       ? anchorTimeMs
-      : getInstantMs(selectedDay.date, getTimeOfDay(anchorTimeMs));
+      : getInstantMs(date, getTimeOfDay(anchorTimeMs));
   const current = getCurrent(point, cursorTimeMs);
 
   function moveCursor(fromTimeMs: number, toTimeMs: number): void {

@@ -5,10 +5,9 @@ import { isUncertaintyLongerThanWindow } from '@/prediction/confidence';
 import { findSlacks } from '@/prediction/slacks';
 import { useLimitMps } from '@/settings/settingsStore';
 import {
-  formatCountdown,
-  formatEarlierWindow,
   formatSlackType,
   formatSlackWindow,
+  formatTimeToSlack,
   formatUncertainty,
   NO_SLACK_MESSAGE,
 } from '@/slack/slackText';
@@ -45,49 +44,44 @@ export function NextSlackCard({
       ? []
       : findSlacks(point, linkedTimeMs, linkedTimeMs + MINUTE_MS, limitMps);
   const slack = linkedSlack ?? outlook.slack;
-  const earlierWindowText = formatEarlierWindow(outlook, nowMs);
-  const earlierWindow = earlierWindowText && <Callout tone="success" message={earlierWindowText} />;
-  if (!slack) return earlierWindow || <Callout message={NO_SLACK_MESSAGE} />;
+  if (!slack) return <Callout message={NO_SLACK_MESSAGE} />;
 
   const isNext = slack.timeMs === outlook.slack?.timeMs;
   const dateText = formatDate(getCalendarDate(slack.timeMs), getCalendarDate(nowMs));
   return (
-    <>
-      <Touchable onPress={() => openSlackWindow(targetId, slack)}>
-        <Card style={styles.card}>
-          <View style={styles.heading}>
-            <AppText variant="secondary" color="secondaryText" isBold style={styles.flexible}>
-              {isNext ? 'Next slack' : `Slack on ${dateText}`}
-            </AppText>
-            <Badge label={formatUncertainty(point.confidence)} />
-            <Icon name="chevron-forward" size={18} color="secondaryText" />
-          </View>
-          <View style={styles.time}>
-            <AppText variant="figure">
-              {isNext ? formatTimeWithDay(slack.timeMs, nowMs) : formatTime(slack.timeMs)}
-            </AppText>
-            {(isNext || Math.abs(slack.timeMs - nowMs) < DAY_MS) && (
-              <AppText color="slack" isBold>
-                {formatCountdown(slack, nowMs)}
-              </AppText>
-            )}
-          </View>
-          <AppText>{formatSlackWindow(slack)}</AppText>
-          <AppText variant="secondary" color="secondaryText">
-            {formatSlackType(slack.type)}
+    <Touchable onPress={() => openSlackWindow(targetId, slack)}>
+      <Card style={styles.card}>
+        <View style={styles.heading}>
+          <AppText variant="secondary" color="secondaryText" isBold style={styles.flexible}>
+            {isNext ? 'Next slack' : `Slack on ${dateText}`}
           </AppText>
-          {isUncertaintyLongerThanWindow(point.confidence, slack.window) && (
-            <View style={styles.warning}>
-              <Icon name="warning" size={16} color="warning" />
-              <AppText variant="secondary" color="warning" style={styles.flexible}>
-                The time may be out by more than this window lasts.
-              </AppText>
-            </View>
+          <Badge label={formatUncertainty(point.confidence)} />
+          <Icon name="chevron-forward" size={18} color="secondaryText" />
+        </View>
+        <View style={styles.time}>
+          <AppText variant="figure">
+            {isNext ? formatTimeWithDay(slack.timeMs, nowMs) : formatTime(slack.timeMs)}
+          </AppText>
+          {(isNext || Math.abs(slack.timeMs - nowMs) < DAY_MS) && (
+            <AppText color="slack" isBold>
+              {formatTimeToSlack(slack, nowMs)}
+            </AppText>
           )}
-        </Card>
-      </Touchable>
-      {earlierWindow}
-    </>
+        </View>
+        <AppText>{formatSlackWindow(slack)}</AppText>
+        <AppText variant="secondary" color="secondaryText">
+          {formatSlackType(slack.type)}
+        </AppText>
+        {isUncertaintyLongerThanWindow(point.confidence, slack.window) && (
+          <View style={styles.warning}>
+            <Icon name="warning" size={16} color="warning" />
+            <AppText variant="secondary" color="warning" style={styles.flexible}>
+              The time may be out by more than this window lasts.
+            </AppText>
+          </View>
+        )}
+      </Card>
+    </Touchable>
   );
 }
 

@@ -2,17 +2,22 @@ import { type ReactElement, useMemo } from 'react';
 
 import { AlertToggle } from '@/alerts/components/AlertToggle';
 import { useIsAllowed } from '@/billing/entitlementStore';
+import { useLimitMps } from '@/settings/settingsStore';
 import type { LiveOutlook } from '@/slack/useSlackOutlook';
 import type { Target } from '@/spots/targets';
 import { getDayRange } from '@/time/melbourneTime';
 import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
 import { HourlyForecast } from '@/weather/components/HourlyForecast';
 
+import { createDaySummary } from '../daySummary';
 import { useSelectedDay } from '../useSelectedDay';
 import { ConfidenceNote } from './ConfidenceNote';
 import { CurrentReadout } from './CurrentReadout';
-import { DaySection } from './DaySection';
-import { LockedDaySection } from './LockedDaySection';
+import { DateBar } from './DateBar';
+import { DayChart } from './DayChart';
+import { DayWindowList } from './DayWindowList';
+import { LockedDayChart } from './LockedDayChart';
 import { NextSlackCard } from './NextSlackCard';
 import { PositionSection } from './PositionSection';
 import { TideAndSunSection } from './TideAndSunSection';
@@ -29,33 +34,36 @@ export function PredictionSections({
   outlook,
   timeParameter,
 }: PredictionSectionsProps): ReactElement {
-  const { point, current } = outlook;
+  const { point } = outlook;
   const selectedDay = useSelectedDay(timeParameter);
   const isDayCurveAllowed = useIsAllowed('dayCurve');
-  const isWeatherAllowed = useIsAllowed('weather');
+  const limitMps = useLimitMps();
   const dayRange = useMemo(() => getDayRange(selectedDay.date), [selectedDay.date]);
-  const forecast = <HourlyForecast point={point} dayRange={dayRange} />;
+  const day = useMemo(
+    () => (isDayCurveAllowed ? createDaySummary(point, dayRange, limitMps) : null),
+    [isDayCurveAllowed, point, dayRange, limitMps],
+  );
   return (
     <>
-      <CurrentReadout current={current} />
+      <CurrentReadout outlook={outlook} />
       <NextSlackCard
         targetId={target.id}
         outlook={outlook}
         linkedTimeMs={selectedDay.linkedTimeMs}
       />
-      {isDayCurveAllowed ? (
-        <DaySection targetId={target.id} point={point} selectedDay={selectedDay}>
-          {isWeatherAllowed && forecast}
-        </DaySection>
-      ) : (
-        <LockedDaySection selectedDay={selectedDay} />
-      )}
       <Card>
-        <AlertToggle target={target} />
+        <DateBar selectedDay={selectedDay} />
+        <Divider inset={0} />
+        {day ? <DayChart point={point} day={day} selectedDay={selectedDay} /> : <LockedDayChart />}
       </Card>
-      <ConfidenceNote point={point} />
-      <TideAndSunSection point={point} selectedDay={selectedDay} />
-      {!isWeatherAllowed && forecast}
+      <HourlyForecast point={point} dayRange={dayRange}>
+        {day && <DayWindowList targetId={target.id} day={day} confidence={point.confidence} />}
+        <Card>
+          <AlertToggle target={target} />
+        </Card>
+        <ConfidenceNote point={point} />
+        <TideAndSunSection point={point} selectedDay={selectedDay} />
+      </HourlyForecast>
       <PositionSection point={point} />
     </>
   );

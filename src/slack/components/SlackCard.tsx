@@ -16,18 +16,19 @@ import { Touchable } from '@/ui/Touchable';
 import type { SpeedUnit } from '@/units/speed';
 
 import {
-  formatCountdown,
-  formatEarlierWindow,
   formatForSpeech,
+  formatOpenWindow,
   formatSlackType,
   formatSlackWindow,
   formatStreamSpeed,
+  formatTimeToSlack,
   formatUncertainty,
   hasDirection,
   NO_SLACK_MESSAGE,
 } from '../slackText';
 import { getStreamColor } from '../streamColor';
 import { type LiveOutlook, useSlackOutlook } from '../useSlackOutlook';
+import { OpenWindowBadge } from './OpenWindowBadge';
 import { SlackCardCurve } from './SlackCardCurve';
 
 /** Primitives only, so that a change to one target leaves the other cards memoised. */
@@ -39,7 +40,7 @@ function formatSpokenSummary(outlook: LiveOutlook | null, unit: SpeedUnit): stri
   const slackSentences = slack
     ? [
         `Next slack ${formatTimeWithDay(slack.timeMs, nowMs)}, ${formatUncertainty(point.confidence)}`,
-        formatCountdown(slack, nowMs),
+        formatTimeToSlack(slack, nowMs),
         formatSlackType(slack.type),
         formatSlackWindow(slack),
       ]
@@ -47,7 +48,7 @@ function formatSpokenSummary(outlook: LiveOutlook | null, unit: SpeedUnit): stri
   const sentences = [
     ...slackSentences,
     `${formatStreamSpeed(current, unit)} now`,
-    formatEarlierWindow(outlook, nowMs),
+    formatOpenWindow(outlook.openWindow, nowMs),
   ];
   return formatForSpeech(sentences.filter(Boolean).join('. '));
 }
@@ -55,7 +56,6 @@ function formatSpokenSummary(outlook: LiveOutlook | null, unit: SpeedUnit): stri
 function OutlookDetails({ outlook }: { outlook: LiveOutlook }): ReactElement {
   const { speedUnit } = useSettings();
   const { point, current, slack, nowMs } = outlook;
-  const earlierWindowText = formatEarlierWindow(outlook, nowMs);
   return (
     <>
       <View style={styles.inset}>
@@ -70,15 +70,11 @@ function OutlookDetails({ outlook }: { outlook: LiveOutlook }): ReactElement {
           </View>
           {slack && (
             <AppText variant="secondary" color="slack" isBold style={styles.trailing}>
-              {formatCountdown(slack, nowMs)}
+              {formatTimeToSlack(slack, nowMs)}
             </AppText>
           )}
         </SplitLine>
-        {earlierWindowText && (
-          <AppText variant="secondary" color="slack" isBold>
-            {earlierWindowText}
-          </AppText>
-        )}
+        <OpenWindowBadge outlook={outlook} />
       </View>
       <View style={styles.curve}>
         <SlackCardCurve outlook={outlook} />

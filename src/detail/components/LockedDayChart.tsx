@@ -3,13 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { LockedFeatureCard } from '@/billing/components/LockedFeatureCard';
 import { Badge } from '@/ui/Badge';
-import { Card } from '@/ui/Card';
 import { CurrentCurve } from '@/ui/CurrentCurve';
-import { Divider } from '@/ui/Divider';
 import { GUTTER } from '@/ui/theme';
-
-import type { SelectedDay } from '../useSelectedDay';
-import { DateBar } from './DateBar';
 
 /** Two cycles of a cosine on an arbitrary time axis, with a window at each zero. */
 const EXAMPLE_CURVE = {
@@ -19,24 +14,20 @@ const EXAMPLE_CURVE = {
   windows: [10, 30, 50, 70].map((zero) => ({ startTimeMs: zero - 1.5, endTimeMs: zero + 1.5 })),
 };
 
-export function LockedDaySection({ selectedDay }: { selectedDay: SelectedDay }): ReactElement {
+export function LockedDayChart(): ReactElement {
   return (
-    <Card>
-      <DateBar selectedDay={selectedDay} />
-      <Divider inset={0} />
-      <LockedFeatureCard
-        feature="dayCurve"
-        title="The whole day, on any date"
-        description="The full curve with every slack window, peak, and high and low water."
-      >
-        <View style={styles.example}>
-          <CurrentCurve {...EXAMPLE_CURVE} height={72} />
-        </View>
-        <View style={styles.badge}>
-          <Badge label="Example" color="text" />
-        </View>
-      </LockedFeatureCard>
-    </Card>
+    <LockedFeatureCard
+      feature="dayCurve"
+      title="The whole day, on any date"
+      description="The full curve with every slack window, peak, and high and low water."
+    >
+      <View style={styles.example}>
+        <CurrentCurve {...EXAMPLE_CURVE} height={72} />
+      </View>
+      <View style={styles.badge}>
+        <Badge label="Example" color="text" />
+      </View>
+    </LockedFeatureCard>
   );
 }
 
