@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '@/ui/ActionButton';
 import { AppText } from '@/ui/AppText';
 import { BrandMark } from '@/ui/BrandMark';
+import { StorageFaultNotice } from '@/ui/StorageFaultNotice';
 import { GUTTER, MAX_CONTENT_WIDTH, usePalette } from '@/ui/theme';
 
 import { DISCLAIMER_VERSION, updateSettings, useSettings } from '../settingsStore';
@@ -36,6 +37,7 @@ export function DisclaimerGate({ children }: { children: ReactNode }): ReactNode
         <DisclaimerText />
       </ScrollView>
       <View style={styles.column}>
+        <StorageFaultNotice />
         <ActionButton
           label="I understand"
           onPress={() => updateSettings({ acceptedDisclaimerVersion: DISCLAIMER_VERSION })}
@@ -47,7 +49,13 @@ export function DisclaimerGate({ children }: { children: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: GUTTER },
+  column: {
+    gap: 12,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: GUTTER,
+  },
   content: { flexGrow: 1, justifyContent: 'center', gap: 20, paddingBottom: 0 },
   header: { alignItems: 'center', gap: 8, paddingHorizontal: GUTTER },
   centered: { textAlign: 'center' },
