@@ -28,14 +28,15 @@ function classifyStream(point: PredictionPoint, eastMps: number, northMps: numbe
 
 /** The sign of the flow along the principal axis. */
 export function getStream(point: PredictionPoint, minute: number): Stream {
-  const { getEastMps, getNorthMps } = getFlowSeries(point);
-  return classifyStream(point, getEastMps(minute), getNorthMps(minute));
+  const { x: eastMps, y: northMps } = getFlowSeries(point).getVelocity(minute);
+  return classifyStream(point, eastMps, northMps);
 }
 
-function getVelocity(point: PredictionPoint, timeMs: number): Omit<Current, 'trend'> {
-  const { getEastMps, getNorthMps } = getFlowSeries(point);
-  const eastMps = getEastMps(timeMs / MINUTE_MS);
-  const northMps = getNorthMps(timeMs / MINUTE_MS);
+export function getCurrent(point: PredictionPoint, timeMs: number): Current {
+  const { getVelocity, squaredSpeed } = getFlowSeries(point);
+  const { x: eastMps, y: northMps } = getVelocity(timeMs / MINUTE_MS);
+  const minute = Math.floor(timeMs / MINUTE_MS);
+  const isBuilding = squaredSpeed.getValue(minute + 1) >= squaredSpeed.getValue(minute);
   const isDry = isDryAt(point, timeMs);
   const stream = classifyStream(point, eastMps, northMps);
   const speedMps = isDry ? 0 : Math.sqrt(eastMps * eastMps + northMps * northMps);
@@ -45,15 +46,9 @@ function getVelocity(point: PredictionPoint, timeMs: number): Omit<Current, 'tre
     signedSpeedMps: stream === 'flood' || isDry ? speedMps : -speedMps,
     directionDeg: getVectorDirectionDeg(eastMps, northMps),
     stream,
+    trend: isBuilding ? 'building' : 'easing',
     isDry,
   };
-}
-
-export function getCurrent(point: PredictionPoint, timeMs: number): Current {
-  const { getValue } = getFlowSeries(point).squaredSpeed;
-  const minute = Math.floor(timeMs / MINUTE_MS);
-  const isBuilding = getValue(minute + 1) >= getValue(minute);
-  return { ...getVelocity(point, timeMs), trend: isBuilding ? 'building' : 'easing' };
 }
 
 /** Samples every `stepMs` from `startTimeMs`, and always at `endTimeMs`. */
@@ -67,6 +62,6 @@ export function sampleCurrentCurve(
   const length = Math.ceil((endTimeMs - startTimeMs) / stepMs) + 1;
   return Array.from({ length }, (_, index) => {
     const timeMs = Math.min(endTimeMs, startTimeMs + index * stepMs);
-    return { timeMs, signedSpeedMps: getVelocity(point, timeMs).signedSpeedMps };
+    return { timeMs, signedSpeedMps: getCurrent(point, timeMs).signedSpeedMps };
   });
 }

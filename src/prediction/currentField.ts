@@ -40,7 +40,7 @@ export interface Velocity {
 }
 
 /** The position of each node, in node order. */
-export function listNodePositions(grid: CurrentGrid): Position[] {
+function listNodePositions(grid: CurrentGrid): Position[] {
   const positions: Position[] = [];
   grid.nodeIndexes.forEach((node, gridIndex) => {
     if (node >= 0) positions.push(getGridPosition(grid, gridIndex));

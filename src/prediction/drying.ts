@@ -8,7 +8,7 @@ export const DRY_DEPTH_M = 0.1;
 /** The tide never falls this far below chart datum, so deeper points skip the level series. */
 const ALWAYS_WET_DEPTH_M = 0.5;
 
-export function canDry(point: PredictionPoint): boolean {
+function canDry(point: PredictionPoint): boolean {
   return point.depthM < ALWAYS_WET_DEPTH_M;
 }
 

@@ -7,7 +7,11 @@ import {
   RADIANS_PER_DEGREE,
 } from '@/prediction/geometry';
 import { interpolateNodeValues, type NodeWeights } from '@/prediction/gridWeights';
-import { createHarmonicSeries, type Series } from '@/prediction/harmonicSeries';
+import {
+  createScalarSeries,
+  createVectorSeries,
+  type VectorSeries,
+} from '@/prediction/harmonicSeries';
 import { getOscillationRms, interpolateTerms } from '@/prediction/harmonicTerms';
 import { findCoarseGridWeights } from '@/prediction/coarseGridWeights';
 import { memoiseByObject, memoiseRecent } from '@/prediction/memoise';
@@ -33,8 +37,8 @@ export interface PredictionPoint {
 }
 
 export interface FlowSeries {
-  getEastMps: Series;
-  getNorthMps: Series;
+  /** In m/s; x is east and y is north. */
+  getVelocity: VectorSeries['getVector'];
   squaredSpeed: IndexedSeries;
   oscillationRmsMps: number;
 }
@@ -88,16 +92,10 @@ export const getFlowSeries = memoiseByObject(({ model, weights }: PredictionPoin
   const { currents } = model.bays[weights.bayIndex];
   const eastTerms = interpolateTerms(currents.eastTerms, weights);
   const northTerms = interpolateTerms(currents.northTerms, weights);
-  const getEastMps = createHarmonicSeries(model.currentConstituents, eastTerms);
-  const getNorthMps = createHarmonicSeries(model.currentConstituents, northTerms);
+  const velocity = createVectorSeries(model.currentConstituents, eastTerms, northTerms);
   return {
-    getEastMps,
-    getNorthMps,
-    squaredSpeed: indexSeries((minute) => {
-      const eastMps = getEastMps(minute);
-      const northMps = getNorthMps(minute);
-      return eastMps * eastMps + northMps * northMps;
-    }, Math.sqrt),
+    getVelocity: velocity.getVector,
+    squaredSpeed: indexSeries(velocity.getSquaredLength, Math.sqrt),
     oscillationRmsMps: Math.hypot(getOscillationRms(eastTerms), getOscillationRms(northTerms)),
   };
 });
@@ -107,5 +105,5 @@ export const getLevelSeries = memoiseByObject((point: PredictionPoint): LevelSer
   const { levels } = model.bays[weights.bayIndex];
   const levelWeights = findCoarseGridWeights(levels, model.waterMask, weights.site ?? position);
   const terms = interpolateTerms(levels.levelTerms, levelWeights);
-  return { height: indexSeries(createHarmonicSeries(model.levelConstituents, terms)), terms };
+  return { height: indexSeries(createScalarSeries(model.levelConstituents, terms)), terms };
 });

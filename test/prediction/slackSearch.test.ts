@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { createHarmonicBasis } from '@/prediction/astronomy';
 import { getCurrent, sampleCurrentCurve } from '@/prediction/current';
-import { createHarmonicSeries } from '@/prediction/harmonicSeries';
+import { createScalarSeries } from '@/prediction/harmonicSeries';
 import { findSlacks, getSlackOutlook } from '@/prediction/slacks';
 import { findWindowSpans } from '@/prediction/slackWindows';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
@@ -109,7 +109,7 @@ describe('the harmonic sum', () => {
     const names = Object.keys(MAX_AMPLITUDES);
     const terms = [0.1, ...Object.values(MAX_AMPLITUDES).flatMap((max) => [0.6 * max, -0.8 * max])];
     const getBasis = createHarmonicBasis(names);
-    const getValue = createHarmonicSeries(names, terms);
+    const getValue = createScalarSeries(names, terms);
     fc.assert(
       fc.property(startTime, fc.array(between(-5000, 5000)), (startTimeMs, offsetsMin) => {
         for (const minute of offsetsMin.map((offset) => startTimeMs / MINUTE_MS + offset)) {
