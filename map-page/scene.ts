@@ -2,7 +2,7 @@ import type { Map as MapLibreMap } from 'maplibre-gl';
 
 import { UNKNOWN_WEATHER_CLASS } from '@/map/protocol/legends';
 
-import { FIRST_LAND_LAYER_ID } from './base/baseLayers';
+import { FIRST_CONTOUR_LAYER_ID } from './base/baseLayers';
 import { getView } from './camera/mapCamera';
 import type { EmbeddedData } from './embeddedData';
 import { createColorFieldLayer, type ColorFieldFrame } from './field/colorFieldLayer';
@@ -73,7 +73,7 @@ export function createScene(
 
   // MapLibre loads the style again, without custom layers, after a lost WebGL context.
   map.on('style.load', () => {
-    map.addLayer(createColorFieldLayer(getColorFieldFrame), FIRST_LAND_LAYER_ID);
+    map.addLayer(createColorFieldLayer(getColorFieldFrame), FIRST_CONTOUR_LAYER_ID);
   });
   map.on('render', drawOverlays);
 

@@ -4,8 +4,8 @@ import { CONTOUR_COLORS, DRYING_BANK_CLASS, SEABED_CLASSES } from '@/map/protoco
 import type { MapLayers } from '@/map/protocol/messages';
 import { PALETTES, type ColorScheme } from '@/ui/palette';
 
-/** The first layer above the water. Colour fields go beneath it, so the shoreline clips them. */
-export const FIRST_LAND_LAYER_ID = 'land';
+/** Colour fields go beneath this layer. The land is above it too, so the shoreline clips them. */
+export const FIRST_CONTOUR_LAYER_ID = 'surveyedContours';
 
 export const STIPPLE_IMAGE_ID = 'stipple';
 
@@ -87,17 +87,22 @@ function createBottomLayers(layers: MapLayers): LayerSpecification[] {
   ];
 }
 
-function createContourLayer(colorScheme: ColorScheme, isEstimated: boolean): LayerSpecification {
+function createContourLayer(layers: MapLayers, isEstimated: boolean): LayerSpecification {
+  // Over a colour field a contour is neutral, and faint until the map is close enough to use it.
+  const isOverColor = layers.currentMode !== 'arrows' || layers.weatherLayer !== 'none';
+  const { colorScheme } = layers;
   return {
-    id: isEstimated ? 'estimatedContours' : 'surveyedContours',
+    id: isEstimated ? 'estimatedContours' : FIRST_CONTOUR_LAYER_ID,
     type: 'line',
     source: 'contours',
     filter: ['==', ['get', 'isEstimated'], isEstimated],
     layout: { 'line-join': 'round' },
     paint: {
-      'line-color': CONTOUR_COLORS[colorScheme],
+      'line-color': isOverColor ? PALETTES[colorScheme].text : CONTOUR_COLORS[colorScheme],
       'line-width': interpolateByZoom(8, 0.5, 11, 0.7, 14, 1.1),
-      'line-opacity': interpolateByZoom(8, 0.3, 11, 0.5, 14, 0.7),
+      'line-opacity': isOverColor
+        ? interpolateByZoom(8, 0.06, 11, 0.11, 12.5, 0.3)
+        : interpolateByZoom(8, 0.3, 11, 0.5, 14, 0.7),
       ...(isEstimated && { 'line-dasharray': [5, 4] }),
     },
   };
@@ -107,7 +112,7 @@ function createLandLayers(colorScheme: ColorScheme): LayerSpecification[] {
   const { land, shoreline, secondaryText } = PALETTES[colorScheme];
   return [
     {
-      id: FIRST_LAND_LAYER_ID,
+      id: 'land',
       type: 'fill',
       source: 'land',
       paint: { 'fill-color': land, 'fill-antialias': false },
@@ -138,8 +143,8 @@ export function createBaseLayers(layers: MapLayers): LayerSpecification[] {
   return [
     ...createDepthLayers(layers.colorScheme),
     ...createBottomLayers(layers),
-    createContourLayer(layers.colorScheme, false),
-    createContourLayer(layers.colorScheme, true),
+    createContourLayer(layers, false),
+    createContourLayer(layers, true),
     ...createLandLayers(layers.colorScheme),
   ];
 }

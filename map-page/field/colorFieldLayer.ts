@@ -2,7 +2,7 @@ import type { CustomLayerInterface } from 'maplibre-gl';
 
 import type { View } from '../geometry/mercator';
 import { COLOR_TABLE_SIZE, type ColorField } from './colorField';
-import { FRAGMENT_SHADER, VERTEX_SHADER } from './colorFieldShaders';
+import { FRAGMENT_SHADER, HATCH_PERIOD_PX, VERTEX_SHADER } from './colorFieldShaders';
 import type { Rgb } from './colorRamp';
 import { createGridCoordinates } from './gridCoordinates';
 
@@ -15,9 +15,6 @@ export interface ColorFieldFrame {
 
 /** The index of each sampler is its texture unit. */
 const SAMPLER_NAMES = ['gridCoordinates', 'texels', 'colorTable'];
-
-/** The period of the shader's stripes. */
-const HATCH_PERIOD_PX = 8;
 
 /** Creates a MapLibre layer that draws the fields of `getFrame` in the map's own frame. */
 export function createColorFieldLayer(getFrame: () => ColorFieldFrame): CustomLayerInterface {

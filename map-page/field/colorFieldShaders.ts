@@ -1,3 +1,5 @@
+export const HATCH_PERIOD_PX = 10;
+
 /** One triangle that covers the screen. */
 export const VERTEX_SHADER = `#version 300 es
 void main() {
@@ -18,6 +20,7 @@ uniform bool isHatched;
 uniform float pixelRatio;
 uniform vec2 hatchOffset;
 out vec4 fragmentColor;
+const float PERIOD = float(${HATCH_PERIOD_PX});
 
 // Cubic B-spline interpolation from four bilinear samples.
 vec4 sampleSpline(vec2 coordinate) {
@@ -36,13 +39,14 @@ vec4 sampleSpline(vec2 coordinate) {
     lowWeight.y);
 }
 
-// Diagonal stripes with an outline. The threshold is low enough to show one flagged node.
+// Outlined stripes that cross the arrows of the prevailing south-westerly. The threshold is low
+// enough to show one flagged node.
 float getHatchOpacity(float value) {
   float insidePx = (value - 0.4) / max(fwidth(value), 1e-5) / pixelRatio;
   vec2 screen = gl_FragCoord.xy / pixelRatio + hatchOffset;
-  float stripe = 1.0 - smoothstep(0.7, 1.3, abs(mod(screen.x - screen.y, 8.0) - 4.0));
+  float stripe = 1.0 - smoothstep(0.5, 1.1, abs(mod(screen.x + screen.y, PERIOD) - PERIOD / 2.0));
   float outline = 1.0 - smoothstep(1.0, 1.6, insidePx);
-  return smoothstep(0.0, 0.5, insidePx) * max(0.85 * stripe, outline);
+  return smoothstep(0.0, 0.5, insidePx) * max(0.9 * stripe, outline);
 }
 
 void main() {

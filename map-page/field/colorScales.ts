@@ -13,9 +13,7 @@ import { convertMpsToKnots } from '@/units/speed';
 import type { ColorScale } from './colorField';
 import { getRampMaximum, parseHexColor, sampleRamp } from './colorRamp';
 
-/** Leaves the contours faintly visible through a field. */
-const WEATHER_OPACITY = 0.8;
-const CURRENT_OPACITY = 0.9;
+const MAX_OPACITY = 0.9;
 
 /** With this maximum, 500 and 1500 J/kg fall exactly on entries of the colour table. */
 const MAX_CAPE_J_PER_KG = 2550;
@@ -28,19 +26,19 @@ function createRampScale(ramp: ColorRamp, getOpacity: ColorScale['getOpacity']):
 /** Fades out towards slack water, so that the chart shows where little is running. */
 export const CURRENT_SCALE = createRampScale(
   CURRENT_SPEED_RAMP,
-  (speedMps) => CURRENT_OPACITY * (1 - Math.exp(-((convertMpsToKnots(speedMps) / 0.55) ** 2))),
+  (speedMps) => MAX_OPACITY * (1 - Math.exp(-((convertMpsToKnots(speedMps) / 0.55) ** 2))),
 );
 
-export const WIND_SCALE = createRampScale(WIND_SPEED_RAMP, () => WEATHER_OPACITY);
+export const WIND_SCALE = createRampScale(WIND_SPEED_RAMP, () => MAX_OPACITY);
 
-export const WAVE_SCALE = createRampScale(WAVE_HEIGHT_RAMP, () => WEATHER_OPACITY);
+export const WAVE_SCALE = createRampScale(WAVE_HEIGHT_RAMP, () => MAX_OPACITY);
 
 export function createStormScale(colorScheme: ColorScheme): ColorScale {
   return {
     maxValue: MAX_CAPE_J_PER_KG,
     getColor: (capeJPerKg) =>
       parseHexColor(STORM_RISK_CLASSES[getStormRisk(capeJPerKg)].colors[colorScheme]),
-    getOpacity: () => WEATHER_OPACITY,
+    getOpacity: () => MAX_OPACITY,
   };
 }
 

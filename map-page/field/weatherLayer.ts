@@ -6,12 +6,13 @@ import { getGridPosition } from '@/prediction/gridSearch';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import type { GridAxes } from '@/prediction/tidalModel';
 import type { FetchTable } from '@/prediction/waves/fetchTable';
-import { getConditions, type Conditions } from '@/prediction/weather/conditions';
+import { getConditions } from '@/prediction/weather/conditions';
 import { updateConditionsField, type ConditionsField } from '@/prediction/weather/conditionsField';
+import { getStormRisk } from '@/prediction/weather/hazards';
 import type { WeatherGrid } from '@/prediction/weather/weatherGrid';
 import { sampleWeather, type WeatherSample } from '@/prediction/weather/weatherSample';
 import { formatHeight } from '@/units/length';
-import { formatSpeedValue } from '@/units/speed';
+import { formatSpeedValue, type SpeedUnit } from '@/units/speed';
 import { getWindComponents } from '@/weather/windComponents';
 
 import { unprojectPoint } from '../geometry/mercator';
@@ -63,14 +64,25 @@ const SAMPLE_EDGE_FADE = createEdgeFade(
   () => true,
 );
 
-/** Returns null if the layer's quantity is unknown. */
-function formatConditions(conditions: Conditions, layers: MapLayers): string | null {
-  const { wind, gustMps, waves, stormRisk } = conditions;
-  if (layers.weatherLayer === 'waves') return waves && formatHeight(waves.heightM);
-  if (layers.weatherLayer === 'storm') return stormRisk && STORM_RISK_CLASSES[stormRisk].label;
-  if (!wind) return null;
-  const gust = gustMps === null ? '?' : formatSpeedValue(gustMps, layers.speedUnit, 0);
-  return `${formatSpeedValue(wind.speedMps, layers.speedUnit, 0)} G${gust}`;
+/** Lies beneath each weather layer, so that water beyond its data does not look calm. */
+const UNKNOWN_FIELD = createColorField(
+  SAMPLE_AXES,
+  SAMPLE_EDGE_FADE.map(() => 255),
+  WIND_SCALE,
+  () => NaN,
+);
+
+const UNKNOWN_TEXT = 'unknown';
+
+/** "15 G22": the mean speed and the gusts. */
+function formatWindAndGusts(sample: WeatherSample | null, unit: SpeedUnit): string {
+  if (!sample?.wind) return UNKNOWN_TEXT;
+  const gustText = sample.gustMps === null ? '?' : formatSpeedValue(sample.gustMps, unit, 0);
+  return `${formatSpeedValue(sample.wind.speedMps, unit, 0)} G${gustText}`;
+}
+
+function formatCape(capeJPerKg: number | null): string {
+  return capeJPerKg === null ? UNKNOWN_TEXT : STORM_RISK_CLASSES[getStormRisk(capeJPerKg)].label;
 }
 
 /** Updates the fields of `sources` to `timeMs`, and returns the weather layer of `layers`. */
@@ -120,7 +132,7 @@ export function createWeatherLayer(
   });
 
   return {
-    colorFields: [...createValueFields(), ...flagFields],
+    colorFields: [UNKNOWN_FIELD, ...createValueFields(), ...flagFields],
     getVelocity(world) {
       const position = unprojectPoint(world);
       const wind = sampleWeather(grid, position, timeMs)?.wind;
@@ -130,10 +142,14 @@ export function createWeatherLayer(
     },
     vectorStyle: layers.weatherLayer === 'storm' ? 'none' : WIND_ARROWS,
     formatValue(position) {
+      if (!containsPosition(SAMPLE_BOUNDS, position)) return null;
+      const sample = sampleWeather(grid, position, timeMs);
+      if (layers.weatherLayer === 'wind') return formatWindAndGusts(sample, layers.speedUnit);
+      if (layers.weatherLayer === 'storm') return formatCape(sample?.capeJPerKg ?? null);
       const point = getPredictionPoint(currentField.model, position);
       if (!point) return null;
-      const conditions = getConditions(point, fetchTable, grid, timeMs);
-      return (conditions && formatConditions(conditions, layers)) ?? 'unknown';
+      const waves = getConditions(point, fetchTable, grid, timeMs)?.waves;
+      return waves ? formatHeight(waves.heightM) : UNKNOWN_TEXT;
     },
     hasReadouts: true,
   };

@@ -49,7 +49,7 @@ const EDGE_MARGIN_PX = 4;
 const MARKER_SIZE_PX = 20;
 const PIN_HEIGHT_PX = 48;
 
-/** Depths would be misread among weather readouts, and a colour field all but hides the contours. */
+/** Depths would be misread among weather readouts, and contours are faint over a colour field. */
 function hasDepthLabels({ hasReadouts, colorFields }: WaterLayer, view: View): boolean {
   return !hasReadouts && view.zoom >= (colorFields.length > 0 ? 12 : 10);
 }
@@ -138,7 +138,7 @@ export function createAnnotations(
       resetOverlay(context, view);
       drawTrack(context, view, state.trackSegments, palette);
       drawLeaderLines(context, dots, labels, palette);
-      drawSpotDots(context, dots, palette);
+      drawSpotDots(context, dots, view.zoom, palette);
       if (state.userPosition) drawUserPosition(context, view, state.userPosition, palette);
       if (state.tappedPoint) {
         const screen = convertToScreen(view, projectPosition(state.tappedPoint));

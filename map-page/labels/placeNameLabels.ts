@@ -1,3 +1,5 @@
+import { SITES } from '@/prediction/sites';
+
 import type { BaseMapData, PlaceKind } from '../base/baseMapData';
 import type { LandTest } from '../geometry/landMask';
 import {
@@ -25,7 +27,7 @@ const STYLE_BY_KIND: Record<PlaceKind, LabelStyle> = {
   sea: 'sea',
 };
 
-/** Lists the place names on the screen at this zoom, the most prominent first. */
+/** Lists the place names on the screen at this zoom, the most prominent first. Sites have pills. */
 export function listPlaceNameCandidates(
   places: BaseMapData['places'],
   view: View,
@@ -34,6 +36,7 @@ export function listPlaceNameCandidates(
 ): LabelCandidate[] {
   return places.features
     .filter(({ properties }) => view.zoom >= MIN_ZOOM_BY_RANK[properties.rank])
+    .filter(({ properties }) => !SITES.some((site) => site.name === properties.name))
     .sort((a, b) => a.properties.rank - b.properties.rank)
     .flatMap(({ geometry, properties: { name, kind } }) => {
       const [lon, lat] = geometry.coordinates;

@@ -12,6 +12,7 @@ export interface ArrowStyle extends ArrowGeometry {
 }
 
 const INK_COLORS: Record<ColorScheme, Rgb> = { light: [16, 38, 58], dark: [255, 255, 255] };
+const OUTLINE_INK_FRACTIONS: Record<ColorScheme, number> = { light: 0.38, dark: 0.12 };
 
 function formatColor(color: Rgb, opacity: number): string {
   return `rgb(${color.join(' ')} / ${opacity.toFixed(2)})`;
@@ -31,7 +32,11 @@ export const CURRENT_ARROWS: ArrowStyle = {
   // A darker edge keeps yellow legible on pale water, and a lighter one purple on dark water.
   getOutlineColor: (speedMps, colorScheme) =>
     formatColor(
-      mixColors(sampleRamp(CURRENT_SPEED_RAMP, speedMps), INK_COLORS[colorScheme], 0.38),
+      mixColors(
+        sampleRamp(CURRENT_SPEED_RAMP, speedMps),
+        INK_COLORS[colorScheme],
+        OUTLINE_INK_FRACTIONS[colorScheme],
+      ),
       clamp(convertMpsToKnots(speedMps), 0, 1),
     ),
 };

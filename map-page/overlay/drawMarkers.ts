@@ -31,19 +31,21 @@ function drawCircle(
 export function drawSpotDots(
   context: CanvasRenderingContext2D,
   dots: SpotDot[],
+  zoom: number,
   palette: Palette,
 ): void {
+  // Full-size dots would hide the Heads in the overview.
+  const radiusPx = DOT_RADIUS_PX * clamp(zoom / 5 - 0.9, 0.7, 1);
   for (const { spot, screen, isSelected } of dots) {
     if (isSelected) {
-      drawCircle(context, screen, DOT_RADIUS_PX + 4, palette.card);
-      drawCircle(context, screen, DOT_RADIUS_PX + 3, palette.accent);
+      drawCircle(context, screen, radiusPx + 4, palette.card);
+      drawCircle(context, screen, radiusPx + 3, palette.accent);
     }
     if (spot.kind === 'site') {
-      drawCircle(context, screen, DOT_RADIUS_PX, palette.card);
-      drawCircle(context, screen, DOT_RADIUS_PX - 2, palette.text);
+      drawCircle(context, screen, radiusPx, palette.card);
+      drawCircle(context, screen, 0.7 * radiusPx, palette.text);
       continue;
     }
-    const radiusPx = DOT_RADIUS_PX + 0.5;
     context.beginPath();
     context.moveTo(screen.x, screen.y - radiusPx);
     context.lineTo(screen.x + radiusPx, screen.y);

@@ -59,7 +59,7 @@ export const STORM_RISK_CLASSES = {
 /** Drawn as diagonal hatching in this colour over any weather layer. */
 export const WIND_AGAINST_CURRENT_CLASS: LegendClass = {
   label: 'Wind against current',
-  colors: { light: '#B3122B', dark: '#FF8A8F' },
+  colors: { light: '#8C0F23', dark: '#FFE1DE' },
 };
 
 /** Drawn as a flat fill where a weather value is missing. */
