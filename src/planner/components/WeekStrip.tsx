@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { formatRelativeDate, formatWeekday } from '@/time/formatTime';
 import type { CalendarDate } from '@/time/melbourneTime';
 import { AppText } from '@/ui/AppText';
-import { RADII, usePalette } from '@/ui/theme';
+import { GUTTER, MIN_TOUCH_SIZE, RADII, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { formatCount } from '@/units/count';
 
@@ -101,8 +101,10 @@ export function WeekStrip({
   plansByDate,
   ...tabProps
 }: WeekStripProps): ReactElement {
+  // On a narrow screen the strip extends into the gutters, to keep each tab a full touch target.
+  const spareWidth = useWindowDimensions().width - 2 * GUTTER - days.length * MIN_TOUCH_SIZE;
   return (
-    <View role="tablist" style={styles.strip}>
+    <View role="tablist" style={[styles.strip, { marginHorizontal: Math.min(0, spareWidth / 2) }]}>
       {days.map((day) => (
         <DayTab
           key={day.date}
@@ -117,8 +119,7 @@ export function WeekStrip({
 }
 
 const styles = StyleSheet.create({
-  // The negative margin makes each tab 44 pt wide on a 320 pt screen.
-  strip: { flexDirection: 'row', marginHorizontal: -10 },
+  strip: { flexDirection: 'row' },
   tab: {
     flex: 1,
     alignItems: 'center',

@@ -49,6 +49,6 @@ export function WindowListHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 12, marginBottom: -4, paddingHorizontal: 4 },
+  heading: { marginTop: 12, paddingHorizontal: 4 },
   order: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { cleanName, getNameLength, MAX_NAME_LENGTH } from '@/gpx/pointName';
+import { cleanName, MAX_NAME_LENGTH } from '@/gpx/pointName';
+import { isNameTooLong } from '@/spots/spotDraft';
 import { ActionButton } from '@/ui/ActionButton';
 import { TextField } from '@/ui/TextField';
+import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { saveTrackName, type Track } from '../trackStore';
 
@@ -15,10 +17,11 @@ interface TrackNameFormProps {
 export function TrackNameForm({ track, onClose }: TrackNameFormProps): ReactElement {
   const [text, setText] = useState(track.name);
   const [error, setError] = useState<string>();
+  useDiscardGuard({ hasChanges: text !== track.name });
 
   async function handleSave(): Promise<void> {
     const name = cleanName(text);
-    if (name === '' || getNameLength(name) > MAX_NAME_LENGTH) {
+    if (name === '' || isNameTooLong(name)) {
       setError(`Use 1 to ${MAX_NAME_LENGTH} characters.`);
     } else if (await saveTrackName(track.id, name)) {
       onClose();

@@ -3,10 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNowMs } from '@/services/clockStore';
-import { useSettings } from '@/settings/settingsStore';
 import { useStoredValue } from '@/storage/useStoredValue';
-import { SECOND_MS } from '@/time/durations';
-import { formatDateTime } from '@/time/formatTime';
+import { formatDateTime, formatTimeWithDay } from '@/time/formatTime';
 import { ActionButton } from '@/ui/ActionButton';
 import { Callout } from '@/ui/Callout';
 import { Card } from '@/ui/Card';
@@ -15,7 +13,6 @@ import { IconButton } from '@/ui/IconButton';
 import { Sheet } from '@/ui/Sheet';
 import { formatCount } from '@/units/count';
 import { formatDistance } from '@/units/length';
-import { formatSpeed } from '@/units/speed';
 
 import { type Track, tracksRecord } from '../trackStore';
 import { formatTrackDuration } from '../trackText';
@@ -30,11 +27,9 @@ function openTrackList(): void {
 
 function TrackSheet({ track }: { track: Track }): ReactElement {
   const nowMs = useNowMs();
-  const { speedUnit } = useSettings();
   const [pathState, retryRead] = useViewedTrackPath(track.id);
   const [isRenaming, setIsRenaming] = useState(false);
   const { name, startTimeMs, distanceM, durationMs } = track;
-  const averageSpeedMps = durationMs > 0 ? distanceM / (durationMs / SECOND_MS) : 0;
   const gapCount =
     pathState.status === 'ready'
       ? pathState.path.segments.filter(({ length }) => length > 1).length - 1
@@ -53,7 +48,10 @@ function TrackSheet({ track }: { track: Track }): ReactElement {
           <Card isPadded style={styles.statistics}>
             <TrackStatistic label="Distance" value={formatDistance(distanceM)} />
             <TrackStatistic label="Time" value={formatTrackDuration(durationMs)} />
-            <TrackStatistic label="Average" value={formatSpeed(averageSpeedMps, speedUnit)} />
+            <TrackStatistic
+              label="Finished"
+              value={formatTimeWithDay(startTimeMs + durationMs, startTimeMs)}
+            />
           </Card>
           {pathState.status === 'failed' && (
             <Callout
@@ -81,7 +79,7 @@ export function TrackScreen(): ReactElement {
   return (
     <Sheet title="Track">
       <EmptyState
-        icon="analytics"
+        icon="boat"
         color="track"
         title="Track not found"
         message="It may have been deleted."

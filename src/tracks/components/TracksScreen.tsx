@@ -60,7 +60,7 @@ export function TracksScreen(): ReactElement {
         ListEmptyComponent={
           isRecording ? null : (
             <EmptyState
-              icon="analytics"
+              icon="boat"
               color="track"
               title="No tracks yet"
               message="Record where you paddle, drift or sail, then export it as GPX. Tracks stay on your phone."
