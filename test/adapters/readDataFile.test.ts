@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 
 import { createDeviceServices } from '@/adapters/createDeviceServices';
 
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('@/assets/map/map.html', () => 1, { virtual: true });
 jest.mock('@/assets/data/currents.bin', () => 2);
