@@ -36,6 +36,8 @@ export function createScene(
   let renderedLayer = EMPTY_WATER_LAYER;
   let isStale = false;
   let isFrameRequested = false;
+  /** True if `drawOverlays` has run since the previous animation frame. */
+  let hasAdvancedFlow = false;
 
   function getColorFieldFrame(): ColorFieldFrame {
     renderedLayer = getWaterLayer(state);
@@ -47,7 +49,7 @@ export function createScene(
     const [view, waterLayer] = [getView(map), getWaterLayer(state)];
     isStale = false;
     drawVectors(state, view, waterLayer, annotations.draw(state, view, waterLayer));
-    if (isFlowAnimated(state, waterLayer)) requestFrame();
+    hasAdvancedFlow = true;
   }
 
   function drawFrame(): void {
@@ -58,12 +60,11 @@ export function createScene(
       waterLayer.colorFields.length + renderedLayer.colorFields.length > 0;
 
     if (haveColorsChanged) map.redraw();
-    else if (isStale) drawOverlays();
-    else if (isFlowAnimated(state, waterLayer)) {
-      // While the camera moves, the map's own frames advance the flow.
-      if (!map.isMoving()) drawVectors(state, getView(map), waterLayer, []);
-      requestFrame();
-    }
+    if (isStale) drawOverlays();
+    if (!isFlowAnimated(state, waterLayer)) return;
+    if (!hasAdvancedFlow) drawVectors(state, getView(map), waterLayer, []);
+    hasAdvancedFlow = false;
+    requestFrame();
   }
 
   function requestFrame(): void {
@@ -75,7 +76,9 @@ export function createScene(
   map.on('style.load', () => {
     map.addLayer(createColorFieldLayer(getColorFieldFrame), FIRST_CONTOUR_LAYER_ID);
   });
-  map.on('render', drawOverlays);
+  // The map also renders when a tile arrives, which changes nothing in the overlays.
+  map.on('move', () => (isStale = true));
+  map.on('render', () => isStale && drawOverlays());
 
   return {
     requestDraw() {

@@ -18,7 +18,7 @@ export function startPage(): void {
   const container = document.getElementById('map')!;
   const data = loadEmbeddedData();
   const state = createPageState();
-  const map = createBaseMap(container, data.baseMap, state.layers);
+  const map = createBaseMap(container, data.tileSet, state.layers);
   confineCamera(map, data.baseMap.bounds);
   moveCamera(map, DEFAULT_CAMERA, false);
 

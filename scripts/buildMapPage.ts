@@ -5,10 +5,13 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { TILE_SET_FORMAT } from '../map-page/base/tileSet';
+import { encodeContainer } from '../pipeline/encoding/encodeContainer';
+import { cutTiles } from './mapPage/cutTiles';
+
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/map/map.html');
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/data');
-const DATA_FILE_NAMES = ['map-layers.json', 'currents.bin', 'fetch.bin'];
 
 function bundleEntryPoint(entryPoint: string): string {
   const { outputFiles } = buildSync({
@@ -23,14 +26,23 @@ function bundleEntryPoint(entryPoint: string): string {
   return outputFiles[0].text;
 }
 
-/** Returns a block that the browser does not execute. `map-page/embeddedData.ts` reads it. */
-function createDataBlock(fileName: string): string {
-  const bytes = readFileSync(path.join(DATA_DIRECTORY, fileName));
-  // The escape keeps a `</script>` inside a JSON string from ending the block.
-  const text = fileName.endsWith('.json')
-    ? bytes.toString().replaceAll('<', '\\u003c')
-    : bytes.toString('base64');
-  return `<script type="text/plain" id="${fileName}">${text}</script>`;
+/** Returns blocks that the browser does not execute. `map-page/embeddedData.ts` reads them. */
+function createDataBlocks(): string {
+  const readData = (fileName: string): Buffer => readFileSync(path.join(DATA_DIRECTORY, fileName));
+  const collections = JSON.parse(readData('map-layers.json').toString());
+  const { bounds, land, contours, places } = collections;
+  const blocks = {
+    // The escape keeps a `</script>` inside a JSON string from ending the block.
+    baseMap: JSON.stringify({ bounds, land, contours, places }).replaceAll('<', '\\u003c'),
+    tileSet: Buffer.from(encodeContainer(cutTiles(collections), TILE_SET_FORMAT)).toString(
+      'base64',
+    ),
+    tidalModel: readData('currents.bin').toString('base64'),
+    fetchTable: readData('fetch.bin').toString('base64'),
+  };
+  return Object.entries(blocks)
+    .map(([id, text]) => `<script type="text/plain" id="${id}">${text}</script>`)
+    .join('\n');
 }
 
 function createPolicy(script: string): string {
@@ -59,7 +71,7 @@ function createPage(): string {
 </head>
 <body>
 <div id="map"></div>
-${DATA_FILE_NAMES.map(createDataBlock).join('\n')}
+${createDataBlocks()}
 <script>${script}</script>
 </body>
 </html>

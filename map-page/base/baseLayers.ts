@@ -4,9 +4,12 @@ import { CONTOUR_COLORS, DRYING_BANK_CLASS, SEABED_CLASSES } from '@/map/protoco
 import type { MapLayers } from '@/map/protocol/messages';
 import { PALETTES, type ColorScheme } from '@/ui/palette';
 
+import type { TileLayerName } from './tileSet';
+
 /** Colour fields go beneath this layer. The land is above it too, so the shoreline clips them. */
 export const FIRST_CONTOUR_LAYER_ID = 'surveyedContours';
 
+export const TILE_SOURCE_ID = 'chart';
 export const STIPPLE_IMAGE_ID = 'stipple';
 
 /** Water colours at 5, 10 and 20 m, between the palette's shallow and deep water. */
@@ -19,6 +22,10 @@ const DRYING_LINE_COLORS: Record<ColorScheme, string> = { light: '#7F9A62', dark
 
 function interpolateByZoom(...stops: number[]): ExpressionSpecification {
   return ['interpolate', ['linear'], ['zoom'], ...stops];
+}
+
+function selectTileLayer(name: TileLayerName): { source: string; 'source-layer': string } {
+  return { source: TILE_SOURCE_ID, 'source-layer': name };
 }
 
 function getVisibility(isVisible: boolean): { visibility: 'visible' | 'none' } {
@@ -34,7 +41,7 @@ function createDepthLayers(colorScheme: ColorScheme): LayerSpecification[] {
     {
       id: 'depthBands',
       type: 'fill',
-      source: 'depthBands',
+      ...selectTileLayer('depthBands'),
       layout: { 'fill-sort-key': ['get', 'minDepthM'] },
       paint: {
         'fill-color': ['interpolate', ['linear'], ['get', 'minDepthM'], ...stops],
@@ -52,7 +59,7 @@ function createBottomLayers(layers: MapLayers): LayerSpecification[] {
   const createSeabedLayer = (id: string, filter: ExpressionSpecification): LayerSpecification => ({
     id,
     type: 'fill',
-    source: 'seabed',
+    ...selectTileLayer('seabed'),
     filter,
     layout: getVisibility(layers.isSeabedVisible),
     paint: { 'fill-color': ['to-color', ['get', ['get', 'kind'], ['literal', seabedColors]]] },
@@ -63,7 +70,7 @@ function createBottomLayers(layers: MapLayers): LayerSpecification[] {
     {
       id: 'dryingBanks',
       type: 'fill',
-      source: 'dryingBanks',
+      ...selectTileLayer('dryingBanks'),
       layout: getVisibility(layers.areDryingBanksVisible),
       paint: { 'fill-color': DRYING_BANK_CLASS.colors[colorScheme], 'fill-antialias': false },
     },
@@ -71,7 +78,7 @@ function createBottomLayers(layers: MapLayers): LayerSpecification[] {
     {
       id: 'dryingLines',
       type: 'line',
-      source: 'dryingBanks',
+      ...selectTileLayer('dryingBanks'),
       layout: getVisibility(layers.areDryingBanksVisible),
       paint: {
         'line-color': DRYING_LINE_COLORS[colorScheme],
@@ -81,7 +88,7 @@ function createBottomLayers(layers: MapLayers): LayerSpecification[] {
     {
       id: 'estimatedAreas',
       type: 'fill',
-      source: 'estimatedAreas',
+      ...selectTileLayer('estimatedAreas'),
       paint: { 'fill-pattern': STIPPLE_IMAGE_ID, 'fill-antialias': false, 'fill-opacity': 0.4 },
     },
   ];
@@ -94,7 +101,7 @@ function createContourLayer(layers: MapLayers, isEstimated: boolean): LayerSpeci
   return {
     id: isEstimated ? 'estimatedContours' : FIRST_CONTOUR_LAYER_ID,
     type: 'line',
-    source: 'contours',
+    ...selectTileLayer('contours'),
     filter: ['==', ['get', 'isEstimated'], isEstimated],
     layout: { 'line-join': 'round' },
     paint: {
@@ -114,20 +121,20 @@ function createLandLayers(colorScheme: ColorScheme): LayerSpecification[] {
     {
       id: 'land',
       type: 'fill',
-      source: 'land',
+      ...selectTileLayer('land'),
       paint: { 'fill-color': land, 'fill-antialias': false },
     },
     {
       id: 'shoreline',
       type: 'line',
-      source: 'land',
+      ...selectTileLayer('land'),
       layout: { 'line-join': 'round' },
       paint: { 'line-color': shoreline, 'line-width': interpolateByZoom(8, 0.7, 12, 1, 15, 1.5) },
     },
     {
       id: 'structures',
       type: 'line',
-      source: 'structures',
+      ...selectTileLayer('structures'),
       minzoom: 11.5,
       layout: { 'line-join': 'round' },
       paint: {
@@ -138,7 +145,7 @@ function createLandLayers(colorScheme: ColorScheme): LayerSpecification[] {
   ];
 }
 
-/** Returns the base map's layers from bottom to top. Each source is a key of `BaseMapData`. */
+/** Returns the base map's layers from bottom to top. */
 export function createBaseLayers(layers: MapLayers): LayerSpecification[] {
   return [
     ...createDepthLayers(layers.colorScheme),

@@ -1,35 +1,29 @@
-import { Map as MapLibreMap, type SourceSpecification } from 'maplibre-gl';
+import { addProtocol, Map as MapLibreMap, type SourceSpecification } from 'maplibre-gl';
 
 import { CONTOUR_COLORS } from '@/map/protocol/legends';
 import type { MapLayers } from '@/map/protocol/messages';
 
-import { createBaseLayers, STIPPLE_IMAGE_ID } from './baseLayers';
-import type { BaseMapData } from './baseMapData';
+import { createBaseLayers, STIPPLE_IMAGE_ID, TILE_SOURCE_ID } from './baseLayers';
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, readTile, type TileSet } from './tileSet';
 
-const SOURCE_IDS = [
-  'land',
-  'depthBands',
-  'contours',
-  'estimatedAreas',
-  'dryingBanks',
-  'seabed',
-  'structures',
-] as const;
-
-/** Tiles of this zoom resolve about 1 m, finer than the data, so deeper zooms reuse them. */
-const MAX_TILE_ZOOM = 12;
+const TILE_PROTOCOL = 'embedded';
 
 export function createBaseMap(
   container: HTMLElement,
-  data: BaseMapData,
+  tileSet: TileSet,
   layers: MapLayers,
 ): MapLibreMap {
-  const sources = Object.fromEntries(
-    SOURCE_IDS.map((id): [string, SourceSpecification] => [
-      id,
-      { type: 'geojson', data: data[id], maxzoom: MAX_TILE_ZOOM, buffer: 16, tolerance: 0.15 },
-    ]),
-  );
+  addProtocol(TILE_PROTOCOL, async ({ url }) => {
+    const [zoom, x, y] = url.split('/').slice(-3).map(Number);
+    return { data: readTile(tileSet, zoom, x, y) };
+  });
+  const source: SourceSpecification = {
+    type: 'vector',
+    tiles: [`${TILE_PROTOCOL}://tiles/{z}/{x}/{y}`],
+    minzoom: MIN_TILE_ZOOM,
+    maxzoom: MAX_TILE_ZOOM,
+  };
+  const sources = { [TILE_SOURCE_ID]: source };
   const map = new MapLibreMap({
     container,
     style: { version: 8, sources, layers: createBaseLayers(layers), transition: { duration: 0 } },

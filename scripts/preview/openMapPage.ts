@@ -62,7 +62,7 @@ function createHostScript(initialMessages: AppMessage[]): string {
 export async function openMapPage(
   browser: Browser,
   initialMessages: AppMessage[],
-  deviceScaleFactor = 1,
+  { deviceScaleFactor = 1, loadDelayMs = 0 } = {},
 ): Promise<MapPage> {
   const viewport = { width: 390, height: 844 };
   const context = await browser.newContext({ viewport, deviceScaleFactor, hasTouch: true });
@@ -97,6 +97,7 @@ export async function openMapPage(
       return (await handle.jsonValue()) as Extract<PageMessage, { type: typeof type }>;
     },
   };
+  await page.waitForTimeout(loadDelayMs);
   await page.goto(MAP_PAGE_URL);
   await mapPage.waitForMessage('drawn');
   return mapPage;
