@@ -1,11 +1,9 @@
-import { join } from 'node:path';
-
 import { buildDepthModel } from './depth/buildDepthModel';
 import type { DepthModel } from './depth/depthModel';
 import { runCachedStage } from './stageCache';
 
 export function getDepthInputPaths(dataDirectory: string): string[] {
-  return ['pipeline/depth', 'pipeline/inputs', join(dataDirectory, 'geo')];
+  return ['pipeline/depth', 'pipeline/inputs', dataDirectory];
 }
 
 export function loadDepthModel(dataDirectory: string): Promise<DepthModel> {

@@ -1,6 +1,7 @@
 import { getPlanarDistanceM } from '@/prediction/geometry';
 
 import type { BayConfiguration } from './bayConfiguration';
+import { getRampWeight } from './rampWeight';
 
 /** Manning's n of the reefs, kelp and canyon walls in the Heads, and of sand and mud elsewhere. */
 const MANNING_COEFFICIENTS = { reef: 0.0485, sand: 0.0263 };
@@ -12,9 +13,8 @@ const REEF_OUTER_RADIUS_M = 3500;
 function getManningCoefficient(lon: number, lat: number): number {
   const { reef, sand } = MANNING_COEFFICIENTS;
   const distanceM = getPlanarDistanceM(HEADS, { lon, lat });
-  const reefWeight =
-    (REEF_OUTER_RADIUS_M - distanceM) / (REEF_OUTER_RADIUS_M - REEF_INNER_RADIUS_M);
-  return sand + Math.min(1, Math.max(0, reefWeight)) * (reef - sand);
+  const reefWeight = getRampWeight(distanceM, REEF_OUTER_RADIUS_M, REEF_INNER_RADIUS_M);
+  return sand + reefWeight * (reef - sand);
 }
 
 export const PORT_PHILLIP: BayConfiguration = {

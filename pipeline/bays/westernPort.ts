@@ -1,12 +1,8 @@
 import type { BayConfiguration } from './bayConfiguration';
+import { getRampWeight } from './rampWeight';
 
 /** Manning's n of sand and reef, of northern mud, and of the tide-scoured Eastern Entrance. */
 const MANNING_COEFFICIENTS = { general: 0.026, northernMud: 0.02, easternEntrance: 0.019 };
-
-/** 0 at `start`, rising linearly to 1 at `end`. Friction changes gradually, so flow shows no seam. */
-function getRampWeight(value: number, start: number, end: number): number {
-  return Math.min(1, Math.max(0, (value - start) / (end - start)));
-}
 
 function getManningCoefficient(lon: number, lat: number): number {
   const { general, northernMud, easternEntrance } = MANNING_COEFFICIENTS;

@@ -18,9 +18,6 @@ const VARIATION_GROUPS: GridVariation[][] = [
   [{ estimatedDepthFactor: 0.7 }, { estimatedDepthFactor: 1.3 }],
 ];
 
-/** Each spread is doubled: about 95% of normal errors lie within two standard deviations. */
-const COVERAGE_FACTOR = 2;
-
 function readFlow({ record }: BayRun, index: number): FlowSamples {
   return { east: readSeries(record, 'east', index), north: readSeries(record, 'north', index) };
 }
@@ -67,7 +64,7 @@ export async function measureSlackSpread(
     const shiftsMin = runGroups.map((runs) =>
       Math.max(...runs.map((variant) => measureShiftMin(baseline, index, variant))),
     );
-    return COVERAGE_FACTOR * Math.hypot(...shiftsMin);
+    return Math.hypot(...shiftsMin);
   });
   writeSlackSpread(bay.id, baseline.grid, spreadsMin);
 }

@@ -63,8 +63,8 @@ describe('the fit to a table of slacks and peaks', () => {
 });
 
 describe('the correction of the field', () => {
-  const solver = createNorthFlow({ M2: [1, 50] });
-  const fitted = createNorthFlow({ mean: -0.2, M2: [1.4, 44], M4: [0.1, 0] });
+  const solver = createNorthFlow({ M2: [1, 50], K1: [0.2, 260] });
+  const fitted = createNorthFlow({ mean: -0.2, M2: [1.4, 44], K1: [0.3, 255], M4: [0.1, 0] });
   const correctTerms = createRipCorrection(
     { gain: 1.4, alongTerms: fitted.north, terms: fitted },
     solver,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getAngleBetweenDeg, RADIANS_PER_DEGREE } from '@/prediction/geometry';
 
