@@ -25,7 +25,7 @@ export interface DaySummary extends TimeSpan {
 }
 
 /** The event for a span without a slack in the day. Its slack may lie across midnight. */
-function findSpanEvent(point: PredictionPoint, span: TimeSpan, limitMps: number): DayEvent {
+export function findSpanEvent(point: PredictionPoint, span: TimeSpan, limitMps: number): DayEvent {
   const middleMinute = Math.round((span.startTimeMs + span.endTimeMs) / 2 / MINUTE_MS);
   const window = findWindowAt(point, middleMinute, limitMps) ?? span;
   const slacksBefore = findSlacks(

@@ -1,13 +1,20 @@
+import { findSpanEvent } from '@/detail/daySummary';
 import type { Position } from '@/prediction/geometry';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { findSlacks, type Slack } from '@/prediction/slacks';
 import { findWindowSpans } from '@/prediction/slackWindows';
 import type { TidalModel } from '@/prediction/tidalModel';
 import type { TimeSpan } from '@/prediction/timeSpan';
+import type { WindowEdges } from '@/slack/roundWindow';
 
-/** One stretch under the limit, clipped to the day. */
+/** The part of one window that lies within a day. */
 export interface DaySpan extends TimeSpan {
-  /** The slacks within the clipped span. A weak site has several, and a span at midnight may have none. */
+  /** The whole window, which may cross midnight. */
+  edges: WindowEdges;
+  /**
+   * The window's slacks within the day; a weak site has several. Failing those, its nearest slack
+   * on a neighbouring day. Empty for a window without a slack, as when a bank dries.
+   */
   slacks: Slack[];
 }
 
@@ -15,16 +22,29 @@ export interface DaySpan extends TimeSpan {
 export function findDaySpans(
   model: TidalModel,
   position: Position,
-  { startTimeMs, endTimeMs }: TimeSpan,
+  day: TimeSpan,
   limitMps: number,
 ): DaySpan[] | null {
   const point = getPredictionPoint(model, position);
   if (!point) return null;
-  const slacks = findSlacks(point, startTimeMs, endTimeMs, limitMps);
-  return findWindowSpans(point, startTimeMs, endTimeMs, limitMps).map((span) => ({
-    ...span,
-    slacks: slacks.filter(
+  const daySlacks = findSlacks(point, day.startTimeMs, day.endTimeMs, limitMps);
+
+  return findWindowSpans(point, day.startTimeMs, day.endTimeMs, limitMps).map((span) => {
+    const spanSlacks = daySlacks.filter(
       ({ timeMs, window }) => window && timeMs >= span.startTimeMs && timeMs <= span.endTimeMs,
-    ),
-  }));
+    );
+    const events = spanSlacks.length > 0 ? spanSlacks : [findSpanEvent(point, span, limitMps)];
+    // A slack's own window has an open edge beyond 12 hours, even where the span shows that edge.
+    const firstWindow = events[0].window ?? span;
+    const lastWindow = events[events.length - 1].window ?? span;
+    return {
+      ...span,
+      edges: {
+        startTimeMs:
+          span.startTimeMs > day.startTimeMs ? span.startTimeMs : firstWindow.startTimeMs,
+        endTimeMs: span.endTimeMs < day.endTimeMs ? span.endTimeMs : lastWindow.endTimeMs,
+      },
+      slacks: events.filter((event) => event.type !== null),
+    };
+  });
 }

@@ -29,6 +29,10 @@ export function getSpanFraction({ startTimeMs, endTimeMs }: TimeSpan, timeMs: nu
   return (timeMs - startTimeMs) / (endTimeMs - startTimeMs);
 }
 
+export function isWithinDay({ startTimeMs, endTimeMs }: PlanDay, timeMs: number): boolean {
+  return timeMs >= startTimeMs && timeMs < endTimeMs;
+}
+
 export function isInDaylight({ sunriseTimeMs, sunsetTimeMs }: Daylight, timeMs: number): boolean {
   return timeMs >= sunriseTimeMs && timeMs <= sunsetTimeMs;
 }

@@ -23,8 +23,10 @@ export interface PlannedWindow {
   span: TimeSpan;
   /** The whole window. */
   edges: WindowEdges;
-  /** The slack that best fits the filters. Null if none of the window's slacks is in the day. */
+  /** The slack that best fits the filters. Null for a window without one. */
   slack: Slack | null;
+  /** The window's slacks that pass the turn filter. */
+  turns: Slack[];
   /** The instant at which Site Detail opens. */
   timeMs: number;
   durationMs: number;
@@ -48,33 +50,25 @@ function planWindow(
   day: PlanDay,
   { isDaylightOnly, minLengthMin, turn }: WindowFilters,
 ): PlannedWindow {
-  const edges = span.slacks[0]?.window ?? span;
+  const { edges, slacks } = span;
   const durationMs = getWindowDurationMs(edges);
   const isLong = durationMs > LONG_WINDOW_MS;
-  const minLengthMs = minLengthMin * MINUTE_MS;
+  const turns = slacks.filter(({ type }) => turn === 'any' || type === turn);
+  const slack =
+    turns.find(({ timeMs }) => isInDaylight(day, timeMs)) ?? turns[0] ?? slacks[0] ?? null;
+  const timeMs = slack?.timeMs ?? Math.round((span.startTimeMs + span.endTimeMs) / 2);
 
-  const turns = span.slacks.filter(({ type }) => turn === 'any' || type === turn);
-  const daylightTurn = turns.find(({ timeMs }) => isInDaylight(day, timeMs));
+  const minLengthMs = minLengthMin * MINUTE_MS;
   const daylightOverlapMs =
     Math.min(span.endTimeMs, day.sunsetTimeMs) - Math.max(span.startTimeMs, day.sunriseTimeMs);
-  const isLongInDaylight = isLong && daylightOverlapMs > 0 && daylightOverlapMs >= minLengthMs;
-  const hasTurn = isDaylightOnly ? daylightTurn !== undefined : turns.length > 0;
-  const needsNoTurn = turn === 'any' && (isDaylightOnly ? isLongInDaylight : isLong);
-
-  const slack = daylightTurn ?? turns[0] ?? span.slacks[0] ?? null;
-  return {
-    target,
-    span,
-    edges,
-    slack,
-    timeMs: slack?.timeMs ?? Math.round((span.startTimeMs + span.endTimeMs) / 2),
-    durationMs,
-    isLong,
-    isMatch:
-      durationMs >= minLengthMs &&
-      (hasTurn || needsNoTurn) &&
-      (!isDaylightOnly || !isLong || isLongInDaylight),
-  };
+  const hasDaylight = isLong
+    ? daylightOverlapMs > 0 && daylightOverlapMs >= minLengthMs
+    : isInDaylight(day, timeMs);
+  const isMatch =
+    durationMs >= minLengthMs &&
+    (turn === 'any' || turns.length > 0) &&
+    (!isDaylightOnly || hasDaylight);
+  return { target, span, edges, slack, turns, timeMs, durationMs, isLong, isMatch };
 }
 
 /** Every window of one target on `day`, in time order, marked by whether it passes `filters`. */
@@ -84,6 +78,12 @@ export function planWindows(
   filters: WindowFilters,
 ): PlannedWindow[] {
   return (spans ?? []).map((span) => planWindow(target, span, day, filters));
+}
+
+/** Replaces a slack that has passed with the window's next one, for which a reminder can be set. */
+export function advanceWindow(window: PlannedWindow, nowMs: number): PlannedWindow {
+  const slack = window.timeMs < nowMs && window.turns.find(({ timeMs }) => timeMs >= nowMs);
+  return slack ? { ...window, slack, timeMs: slack.timeMs } : window;
 }
 
 export function findMatchingWindows(

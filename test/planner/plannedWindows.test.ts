@@ -1,6 +1,6 @@
 import { NO_FILTERS } from '@/planner/filterStore';
 import { createPlanDay, getSpanFraction } from '@/planner/planDay';
-import { findMatchingWindows, selectPlannedTargets } from '@/planner/plannedWindows';
+import { advanceWindow, findMatchingWindows, selectPlannedTargets } from '@/planner/plannedWindows';
 import { createChartItems, createListItems } from '@/planner/plannerItems';
 import { formatDarkness } from '@/planner/windowText';
 import { getTargets } from '@/spots/targets';
@@ -24,7 +24,7 @@ function createSpan(start, end, turns = {}) {
     speedMps: 0,
     window,
   }));
-  return { ...span, slacks };
+  return { ...span, edges: span, slacks };
 }
 
 const STRONG_PLAN = {
@@ -34,7 +34,6 @@ const STRONG_PLAN = {
     createSpan('09:00', '09:30', { '09:15': 'ebbToFlood' }),
     createSpan('15:00', '15:45', { '15:20': 'floodToEbb' }),
     createSpan('20:45', '21:10', { '21:00': 'ebbToFlood' }),
-    createSpan('23:55', '24:00'),
   ],
 };
 const WEAK_PLAN = {
@@ -80,7 +79,7 @@ describe('targets', () => {
 });
 
 describe('short windows', () => {
-  test('a window whose slack is on the next day is left to that day', () => {
+  test('without filters, each is listed at its slack', () => {
     expect(findTimes(STRONG_PLAN)).toEqual(['03:00', '09:15', '15:20', '21:00']);
   });
 
@@ -109,6 +108,11 @@ describe('long windows', () => {
   test('with daylight, the minimum length applies to the part in daylight', () => {
     expect(findTimes(WEAK_PLAN, { isDaylightOnly: true, minLengthMin: 15 })).toHaveLength(2);
     expect(findTimes(WEAK_PLAN, { isDaylightOnly: true, minLengthMin: 30 })).toEqual(['08:00']);
+  });
+
+  test('once its slack has passed, the next one stands for the window', () => {
+    const [, window] = findMatchingWindows([WEAK_PLAN], DAY, NO_FILTERS);
+    expect(getTimeOfDay(advanceWindow(window, getTimeMs('09:00')).timeMs)).toBe('14:00');
   });
 
   test('a day under the limit with no slack is listed', () => {

@@ -1,7 +1,12 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPredictionPoint, NO_CURRENT_DATA_MESSAGE } from '@/prediction/predictionPoint';
+import {
+  getPredictionPoint,
+  NO_CURRENT_DATA_MESSAGE,
+  type PredictionPoint,
+} from '@/prediction/predictionPoint';
+import { useNowMs } from '@/services/clockStore';
 import { getTidalModel } from '@/services/tidalModelStore';
 import { formatForSpeech, formatUncertainty, formatWindowRange } from '@/slack/slackText';
 import { formatTime } from '@/time/formatTime';
@@ -11,13 +16,13 @@ import { Touchable } from '@/ui/Touchable';
 
 import type { WindowFilters } from '../filterStore';
 import { openSiteAtTime } from '../openSiteAtTime';
-import { getSpanFraction, type PlanDay } from '../planDay';
+import { getSpanFraction, isWithinDay, type PlanDay } from '../planDay';
 import { type PlannedWindow, planWindows, type TargetPlan } from '../plannedWindows';
 import { CHART_INSET } from './ChartAxis';
-import { DayBackdrop } from './DayBackdrop';
+import { DayBackdrop, getDayOffset } from './DayBackdrop';
 import { LanePlot, PLOT_HEIGHT } from './LanePlot';
 
-const TIME_LABEL_WIDTH = 64;
+const TIME_LABEL_WIDTH = 44;
 
 interface ChartLaneProps {
   plan: TargetPlan;
@@ -58,6 +63,27 @@ function WindowButton({
   );
 }
 
+function NowMarker({ day }: { day: PlanDay }): ReactElement | null {
+  const nowMs = useNowMs();
+  const { text, card } = usePalette();
+  if (!isWithinDay(day, nowMs)) return null;
+  return (
+    <View
+      style={[
+        styles.nowMarker,
+        { left: getDayOffset(day, nowMs), backgroundColor: text, borderColor: card },
+      ]}
+    />
+  );
+}
+
+function formatLaneNote(point: PredictionPoint, windows: PlannedWindow[], day: PlanDay): string {
+  if (windows.length === 0) return 'No window';
+  const [{ span }] = windows;
+  const isAllDay = span.startTimeMs === day.startTimeMs && span.endTimeMs === day.endTimeMs;
+  return isAllDay ? 'Slow all day' : formatUncertainty(point.confidence);
+}
+
 /** One site's day. A press on a window opens that time, and elsewhere the site at noon. */
 export const ChartLane = memo(function ChartLane({
   plan,
@@ -71,10 +97,10 @@ export const ChartLane = memo(function ChartLane({
   const point = getPredictionPoint(getTidalModel(), target);
   const windows = useMemo(() => planWindows(plan, day, filters), [plan, day, filters]);
   const labelledWindows = windows.filter(
-    ({ isMatch, isLong }) => hasTimeLabels && isMatch && !isLong,
+    ({ isMatch, isLong, slack }) =>
+      hasTimeLabels && isMatch && !isLong && slack && isWithinDay(day, slack.timeMs),
   );
-  const uncertaintyText = point && formatUncertainty(point.confidence);
-  const note = point ? (windows.length > 0 ? uncertaintyText : 'No window') : null;
+  const note = point && formatLaneNote(point, windows, day);
 
   return (
     <View style={{ backgroundColor }}>
@@ -100,6 +126,7 @@ export const ChartLane = memo(function ChartLane({
               {NO_CURRENT_DATA_MESSAGE}
             </AppText>
           )}
+          {point && <NowMarker day={day} />}
         </View>
         {labelledWindows.length > 0 && (
           <View style={styles.timeLabels}>
@@ -122,7 +149,7 @@ export const ChartLane = memo(function ChartLane({
                   },
                 ]}
               >
-                {formatTime(timeMs)}
+                {formatTime(timeMs).split(' ')[0]}
               </AppText>
             ))}
           </View>
@@ -141,6 +168,15 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   plot: { minHeight: PLOT_HEIGHT },
   noData: { paddingHorizontal: CHART_INSET },
+  nowMarker: {
+    position: 'absolute',
+    top: -2,
+    bottom: -2,
+    width: 4,
+    marginLeft: -2,
+    borderWidth: 1,
+    borderRadius: 2,
+  },
   timeLabels: { height: 20 },
   timeLabel: { position: 'absolute', width: TIME_LABEL_WIDTH, textAlign: 'center' },
   windowButton: { position: 'absolute', top: 0, bottom: 0 },

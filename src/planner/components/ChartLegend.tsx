@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatClockChange } from '@/detail/detailText';
+import { useNowMs } from '@/services/clockStore';
 import { ActionButton } from '@/ui/ActionButton';
 import { AppText } from '@/ui/AppText';
 import { applyOpacity } from '@/ui/palette';
@@ -9,7 +10,7 @@ import { SwatchLegend } from '@/ui/SwatchLegend';
 import { RADII, usePalette } from '@/ui/theme';
 import { formatInteger } from '@/units/count';
 
-import type { PlanDay } from '../planDay';
+import { isWithinDay, type PlanDay } from '../planDay';
 import { STREAM_OPACITY, UNMATCHED_OPACITY } from './LanePlot';
 
 interface ChartLegendProps {
@@ -27,6 +28,7 @@ export function ChartLegend({
   onExpand,
 }: ChartLegendProps): ReactElement {
   const palette = usePalette();
+  const isToday = isWithinDay(day, useNowMs());
   const clockChangeText = formatClockChange(day);
   const filteredColor = applyOpacity(palette.secondaryText, UNMATCHED_OPACITY);
   return (
@@ -39,6 +41,7 @@ export function ChartLegend({
           { label: 'Flood', color: applyOpacity(palette.flood, STREAM_OPACITY) },
           { label: 'Ebb', color: applyOpacity(palette.ebb, STREAM_OPACITY) },
           { label: 'Night', color: palette.night },
+          ...(isToday ? [{ label: 'Now', color: palette.text }] : []),
           ...(isFiltered ? [{ label: 'Filtered out', color: filteredColor }] : []),
         ]}
       />

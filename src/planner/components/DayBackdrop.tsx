@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { useNowMs } from '@/services/clockStore';
 import { usePalette } from '@/ui/theme';
 
 import { getSpanFraction, type PlanDay } from '../planDay';
@@ -11,10 +10,9 @@ export function getDayOffset(day: PlanDay, timeMs: number): DimensionValue {
   return `${getSpanFraction(day, timeMs) * 100}%`;
 }
 
-/** Night, the hour lines and the present, drawn behind a row so that they run down the chart. */
+/** Night and the hour lines, drawn behind a row so that they run down the chart. */
 export function DayBackdrop({ day }: { day: PlanDay }): ReactElement {
   const palette = usePalette();
-  const nowMs = useNowMs();
   const night = { backgroundColor: palette.night };
   return (
     <View style={styles.backdrop}>
@@ -32,15 +30,6 @@ export function DayBackdrop({ day }: { day: PlanDay }): ReactElement {
           ]}
         />
       ))}
-      {nowMs >= day.startTimeMs && nowMs < day.endTimeMs && (
-        <View
-          style={[
-            styles.band,
-            styles.nowLine,
-            { left: getDayOffset(day, nowMs), backgroundColor: palette.text },
-          ]}
-        />
-      )}
     </View>
   );
 }
@@ -49,5 +38,4 @@ const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   band: { position: 'absolute', top: 0, bottom: 0 },
   hourLine: { width: StyleSheet.hairlineWidth },
-  nowLine: { width: 1.5, opacity: 0.55 },
 });

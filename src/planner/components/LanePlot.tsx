@@ -3,7 +3,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { sampleCurrentCurve } from '@/prediction/current';
 import type { PredictionPoint } from '@/prediction/predictionPoint';
-import { MINUTE_MS } from '@/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { usePalette } from '@/ui/theme';
 
 import { getSpanFraction, type PlanDay } from '../planDay';
@@ -11,10 +11,9 @@ import type { PlannedWindow } from '../plannedWindows';
 import { createRibbonPath } from '../streamRibbon';
 
 export const PLOT_HEIGHT = 24;
-export const STREAM_OPACITY = 0.5;
+export const STREAM_OPACITY = 0.6;
 export const UNMATCHED_OPACITY = 0.3;
-const LONG_WINDOW_OPACITY = 0.28;
-const LONG_WINDOW_HEIGHT = 14;
+const OUTLINE_WIDTH = 1;
 const MIN_WINDOW_WIDTH = 3;
 const CURVE_STEP_MS = 12 * MINUTE_MS;
 
@@ -23,6 +22,11 @@ interface LanePlotProps {
   day: PlanDay;
   windows: PlannedWindow[];
   width: number;
+}
+
+/** 1 up to an hour, falling to 0 at 4 hours, so that long windows do not dominate the chart. */
+function getEmphasis(durationMs: number): number {
+  return Math.min(1, Math.max(0, (4 * HOUR_MS - durationMs) / (3 * HOUR_MS)));
 }
 
 /** The streams as a ribbon that narrows at each slack, and the windows to scale. */
@@ -45,22 +49,26 @@ export const LanePlot = memo(function LanePlot({
     <Svg width={width} height={PLOT_HEIGHT}>
       <Path d={floodPath} fill={palette.flood} fillOpacity={STREAM_OPACITY} />
       <Path d={ebbPath} fill={palette.ebb} fillOpacity={STREAM_OPACITY} />
-      {windows.map(({ span, isLong, isMatch }) => {
+      {windows.map(({ span, durationMs, isMatch }) => {
         const startX = getSpanFraction(day, span.startTimeMs) * width;
         const endX = getSpanFraction(day, span.endTimeMs) * width;
         const barWidth = Math.max(MIN_WINDOW_WIDTH, endX - startX);
-        const barHeight = isLong ? LONG_WINDOW_HEIGHT : PLOT_HEIGHT;
-        const opacity = isLong ? LONG_WINDOW_OPACITY : 1;
+        const emphasis = getEmphasis(durationMs);
+        const barHeight = PLOT_HEIGHT * (0.6 + 0.4 * emphasis);
+        const color = isMatch ? palette.slack : palette.secondaryText;
         return (
           <Rect
             key={span.startTimeMs}
-            x={(startX + endX - barWidth) / 2}
-            y={(PLOT_HEIGHT - barHeight) / 2}
-            width={barWidth}
-            height={barHeight}
+            x={(startX + endX - barWidth + OUTLINE_WIDTH) / 2}
+            y={(PLOT_HEIGHT - barHeight + OUTLINE_WIDTH) / 2}
+            width={barWidth - OUTLINE_WIDTH}
+            height={barHeight - OUTLINE_WIDTH}
             rx={Math.min(5, barWidth / 2)}
-            fill={isMatch ? palette.slack : palette.secondaryText}
-            fillOpacity={isMatch ? opacity : Math.min(opacity, UNMATCHED_OPACITY)}
+            opacity={isMatch ? 1 : UNMATCHED_OPACITY}
+            fill={color}
+            fillOpacity={0.2 + 0.8 * emphasis}
+            stroke={color}
+            strokeWidth={OUTLINE_WIDTH}
           />
         );
       })}

@@ -24,8 +24,6 @@ function PlannerIllustration(): ReactElement {
   const palette = usePalette();
   return (
     <Svg aria-hidden width="100%" height={140} viewBox="0 0 358 140" preserveAspectRatio="none">
-      <Rect width={80} height={140} fill={palette.night} />
-      <Rect x={300} width={58} height={140} fill={palette.night} />
       {ILLUSTRATED_LANES.flatMap(({ offset, bulge, windowWidth }, laneIndex) =>
         STREAM_INDEXES.map((index) => (
           <G

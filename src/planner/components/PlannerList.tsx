@@ -14,7 +14,7 @@ import { formatCount } from '@/units/count';
 import { useForecastRefreshControl } from '@/weather/useForecastRefreshControl';
 
 import { hasFilter, NO_FILTERS, updateFilters, type WindowFilters } from '../filterStore';
-import type { PlanDay } from '../planDay';
+import { isWithinDay, type PlanDay } from '../planDay';
 import { findMatchingWindows, type TargetPlan } from '../plannedWindows';
 import {
   createChartItems,
@@ -83,8 +83,7 @@ export function PlannerList({
     () => findMatchingWindows(plans ?? [], day, filters),
     [plans, day, filters],
   );
-  const passedBeforeMs =
-    !arePassedShown && nowMs >= day.startTimeMs && nowMs < day.endTimeMs ? nowMs : 0;
+  const passedBeforeMs = !arePassedShown && isWithinDay(day, nowMs) ? nowMs : 0;
   const items = useMemo(
     () =>
       plans

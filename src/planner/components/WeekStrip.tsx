@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 
 import { formatRelativeDate, formatWeekday } from '@/time/formatTime';
 import type { CalendarDate } from '@/time/melbourneTime';
 import { AppText } from '@/ui/AppText';
+import { applyOpacity } from '@/ui/palette';
 import { GUTTER, MIN_TOUCH_SIZE, RADII, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { formatCount } from '@/units/count';
@@ -14,8 +15,7 @@ import { getSpanFraction, type PlanDay } from '../planDay';
 import { findMatchingWindows, type PlannedWindow, type TargetPlan } from '../plannedWindows';
 import type { PlansByDate } from '../useWeekPlans';
 
-const OVERVIEW_WIDTH = 30;
-const OVERVIEW_HEIGHT = 6;
+const OVERVIEW_STOP_COUNT = 32;
 
 interface WeekStripProps {
   days: PlanDay[];
@@ -32,16 +32,20 @@ interface DayTabProps extends Pick<WeekStripProps, 'today' | 'filters' | 'onSele
   isSelected: boolean;
 }
 
-/** Fills each one-point column that a window covers. Long windows count only if there is no other. */
-function createOverviewPath(day: PlanDay, windows: PlannedWindow[]): string {
+/**
+ * The opacity of each part of the day, by the number of windows that cover it. Long windows count
+ * only if there is no other.
+ */
+function getOverviewOpacities(day: PlanDay, windows: PlannedWindow[]): number[] {
   const shortWindows = windows.filter(({ isLong }) => !isLong);
-  const columns = new Set<number>();
+  const counts = Array<number>(OVERVIEW_STOP_COUNT).fill(0);
   for (const { span } of shortWindows.length > 0 ? shortWindows : windows) {
-    const endX = getSpanFraction(day, span.endTimeMs) * OVERVIEW_WIDTH;
-    const startX = Math.floor(getSpanFraction(day, span.startTimeMs) * OVERVIEW_WIDTH);
-    for (let x = startX; x < endX; x++) columns.add(x);
+    const startIndex = Math.floor(getSpanFraction(day, span.startTimeMs) * OVERVIEW_STOP_COUNT);
+    const endIndex = getSpanFraction(day, span.endTimeMs) * OVERVIEW_STOP_COUNT;
+    for (let index = startIndex; index < endIndex; index++) counts[index] += 1;
   }
-  return [...columns].map((x) => `M${x} 0h1v${OVERVIEW_HEIGHT}h-1z`).join('');
+  const maxCount = Math.max(1, ...counts);
+  return counts.map((count) => count / maxCount);
 }
 
 const DayTab = memo(function DayTab({
@@ -53,7 +57,13 @@ const DayTab = memo(function DayTab({
   onSelect,
 }: DayTabProps): ReactElement {
   const palette = usePalette();
-  const windows = plans && findMatchingWindows(plans, day, filters);
+  const windows = useMemo(
+    () => plans && findMatchingWindows(plans, day, filters),
+    [plans, day, filters],
+  );
+  const [firstColor, secondColor, ...otherColors] = getOverviewOpacities(day, windows ?? []).map(
+    (opacity) => applyOpacity(isSelected ? palette.onAccent : palette.slack, opacity),
+  );
   const dateText = formatRelativeDate(day.date, today);
   const color = isSelected ? 'onAccent' : day.date === today ? 'accent' : 'text';
   return (
@@ -74,22 +84,20 @@ const DayTab = memo(function DayTab({
       <AppText variant="headline" color={color} maxFontSizeMultiplier={1.2}>
         {Number(day.date.slice(-2))}
       </AppText>
-      <View style={styles.overview}>
-        <Svg width={OVERVIEW_WIDTH} height={OVERVIEW_HEIGHT}>
-          <Rect
-            width={OVERVIEW_WIDTH}
-            height={OVERVIEW_HEIGHT}
-            fill={isSelected ? palette.onAccent : palette.secondaryText}
-            fillOpacity={0.2}
-          />
-          {windows && windows.length > 0 && (
-            <Path
-              d={createOverviewPath(day, windows)}
-              fill={isSelected ? palette.onAccent : palette.slack}
-            />
-          )}
-        </Svg>
-      </View>
+      <LinearGradient
+        colors={[firstColor, secondColor, ...otherColors]}
+        start={{ x: 0, y: 0.5 }}
+        end={{ x: 1, y: 0.5 }}
+        style={[
+          styles.overview,
+          {
+            backgroundColor: applyOpacity(
+              isSelected ? palette.onAccent : palette.secondaryText,
+              0.16,
+            ),
+          },
+        ]}
+      />
     </Touchable>
   );
 });
@@ -99,8 +107,11 @@ export function WeekStrip({
   days,
   selectedDay,
   plansByDate,
+  filters,
   ...tabProps
 }: WeekStripProps): ReactElement {
+  // With hundreds of spots, recounting the week must not delay the selected day.
+  const deferredFilters = useDeferredValue(filters);
   // On a narrow screen the strip extends into the gutters, to keep each tab a full touch target.
   const spareWidth = useWindowDimensions().width - 2 * GUTTER - days.length * MIN_TOUCH_SIZE;
   return (
@@ -111,6 +122,7 @@ export function WeekStrip({
           day={day}
           plans={plansByDate[day.date]}
           isSelected={day === selectedDay}
+          filters={deferredFilters}
           {...tabProps}
         />
       ))}
@@ -127,5 +139,5 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
     borderRadius: RADII.control,
   },
-  overview: { marginTop: 3, borderRadius: 2, overflow: 'hidden' },
+  overview: { width: 32, height: 6, marginTop: 3, borderRadius: 2, overflow: 'hidden' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useHasReminder } from '@/alerts/reminderStore';
 import { openSlackWindow } from '@/detail/openSlackWindow';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
+import { useNowMs } from '@/services/clockStore';
 import { getTidalModel } from '@/services/tidalModelStore';
 import {
   formatSlackType,
@@ -11,7 +12,7 @@ import {
   formatUncertainty,
   formatWindowRange,
 } from '@/slack/slackText';
-import { formatTime } from '@/time/formatTime';
+import { formatTimeWithDay } from '@/time/formatTime';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
@@ -21,7 +22,7 @@ import { WindowForecast } from '@/weather/components/WindowForecast';
 
 import { openSiteAtTime } from '../openSiteAtTime';
 import type { PlanDay } from '../planDay';
-import type { PlannedWindow } from '../plannedWindows';
+import { advanceWindow, type PlannedWindow } from '../plannedWindows';
 import { WindowBadges } from './WindowBadges';
 
 export const WindowRow = memo(function WindowRow({
@@ -31,10 +32,12 @@ export const WindowRow = memo(function WindowRow({
   window: PlannedWindow;
   day: PlanDay;
 }): ReactElement | null {
-  const { target, slack, edges, timeMs, isLong } = window;
+  const { target, slack, edges, timeMs, isLong } = advanceWindow(window, useNowMs());
   const point = getPredictionPoint(getTidalModel(), target);
   const hasReminder = useHasReminder(target.id, timeMs);
   if (!point) return null;
+  const uncertaintyText = formatUncertainty(point.confidence);
+  const timeText = formatTimeWithDay(timeMs, day.startTimeMs);
 
   return (
     <Card style={styles.card}>
@@ -43,20 +46,23 @@ export const WindowRow = memo(function WindowRow({
           <AppText isBold>{target.name}</AppText>
           <View style={styles.line}>
             <AppText variant={isLong ? 'body' : 'title'}>
-              {slack && !isLong
-                ? formatTime(slack.timeMs)
-                : formatWindowRange(edges, day.startTimeMs)}
+              {slack && !isLong ? timeText : formatWindowRange(edges, day.startTimeMs)}
             </AppText>
-            <AppText variant="secondary" color="secondaryText">
-              {formatUncertainty(point.confidence)}
-            </AppText>
+            {!(slack && isLong) && (
+              <AppText variant="secondary" color="secondaryText">
+                {uncertaintyText}
+              </AppText>
+            )}
           </View>
         </View>
-        {slack && !isLong && <AppText variant="secondary">{formatSlackWindow(slack)}</AppText>}
+        {slack && (
+          <AppText variant="secondary">
+            {isLong ? `Slack at ${timeText} ${uncertaintyText}` : formatSlackWindow(slack)}
+          </AppText>
+        )}
         {slack && (
           <AppText variant="secondary" color="secondaryText">
             {formatSlackType(slack.type)}
-            {isLong && ` · ${formatTime(slack.timeMs)}`}
           </AppText>
         )}
         <WindowBadges edges={edges} daylight={day} confidence={point.confidence} />
@@ -68,7 +74,7 @@ export const WindowRow = memo(function WindowRow({
             icon={hasReminder ? 'notifications' : 'ellipsis-horizontal'}
             color="accent"
             background="sheet"
-            label={`Remind or share: ${target.name}, ${formatTime(slack.timeMs)}${hasReminder ? ', reminder set' : ''}`}
+            label={`Remind or share: ${target.name}, ${timeText}${hasReminder ? ', reminder set' : ''}`}
             onPress={() => openSlackWindow(target.id, slack)}
           />
         </View>
