@@ -100,9 +100,10 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     top: 8,
-    width: '96%',
+    left: 8,
+    right: 8,
     maxWidth: 420,
-    alignSelf: 'center',
+    marginHorizontal: 'auto',
     flexDirection: 'row',
     padding: 14,
     borderRadius: RADII.floating,

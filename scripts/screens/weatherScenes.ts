@@ -8,6 +8,7 @@ import type { Scene } from './scene';
 
 const NOW_MS = Date.parse('2027-01-09T04:35:00Z');
 const RUN_TIME_MS = Date.parse('2027-01-09T00:00:00Z');
+const REMINDER_SLACK_MS = Date.parse('2027-01-12T07:23:00Z');
 const RIP_ROUTE = '/site/the-rip';
 const FOLLOWS = {
   'the-rip': { isAlertEnabled: true },
@@ -51,7 +52,7 @@ function createAlertsScene(name: string, expectedText: string, scene: Partial<Sc
 }
 
 export const WEATHER_SCENES: Scene[] = [
-  createForecastScene('forecast', 'Updated'),
+  createForecastScene('forecast', 'Forecast updated'),
   createForecastScene('forecast-tomorrow', 'Wind against the ebb', {
     route: `${RIP_ROUTE}?timeMs=${NOW_MS + 20 * HOUR_MS}`,
   }),
@@ -64,7 +65,7 @@ export const WEATHER_SCENES: Scene[] = [
       await revealText(page, 'Forecast by the hour');
     },
   },
-  createForecastScene('forecast-sheltered', 'Updated', { route: '/site/rye-pier' }),
+  createForecastScene('forecast-sheltered', 'Forecast updated', { route: '/site/rye-pier' }),
   createForecastScene('forecast-stale', 'Stale', { parameters: { weather: 'stale' } }),
   createForecastScene('forecast-unknown', 'cannot be ruled out', {
     parameters: { weather: 'empty' },
@@ -92,6 +93,18 @@ export const WEATHER_SCENES: Scene[] = [
   createAlertsScene('alerts-denied', 'Notifications off in system settings.', {
     parameters: { tier: 'complete', notifications: 'denied' },
     records: { follows: FOLLOWS },
+  }),
+  createAlertsScene('alerts-reminder', 'Reminder at', {
+    parameters: { tier: 'currents' },
+    records: {
+      reminders: [
+        {
+          targetId: 'the-rip',
+          slackTimeMs: REMINDER_SLACK_MS,
+          fireAtMs: REMINDER_SLACK_MS - HOUR_MS,
+        },
+      ],
+    },
   }),
   createAlertsScene('alerts-locked', 'Unlock with Currents', {}),
   createAlertsScene('alerts-lapsed', 'Your alerts are paused', {

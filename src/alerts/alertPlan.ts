@@ -54,7 +54,8 @@ interface PlannedAlertBase {
 export interface PlannedSlackAlert extends PlannedAlertBase {
   kind: 'slack';
   slack: Slack;
-  isReminder: boolean;
+  /** Null for a recurring alert. */
+  reminder: Reminder | null;
 }
 
 export interface PlannedWindAlert extends PlannedAlertBase {
@@ -75,5 +76,5 @@ export interface AlertPlan {
 }
 
 export function isReminderAlert(alert: PlannedAlert): boolean {
-  return alert.kind === 'slack' && alert.isReminder;
+  return alert.kind === 'slack' && alert.reminder !== null;
 }

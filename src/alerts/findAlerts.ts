@@ -42,7 +42,7 @@ export function findSlackAlerts(
       target,
       point,
       slack,
-      isReminder: false,
+      reminder: null,
       eventTimeMs: slack.timeMs,
       fireAtMs: slack.timeMs - leadMs,
     }));
@@ -51,8 +51,9 @@ export function findSlackAlerts(
 /** Null once the reminder is due, and if its target or slack no longer exists. */
 export function findReminderAlert(
   { model, targets, settings, nowMs }: AlertPlanInput,
-  { targetId, slackTimeMs, fireAtMs }: Reminder,
+  reminder: Reminder,
 ): PlannedSlackAlert | null {
+  const { targetId, slackTimeMs, fireAtMs } = reminder;
   const target = targets.find(({ id }) => id === targetId);
   const point = target && getPredictionPoint(model, target);
   if (!point || fireAtMs <= nowMs) return null;
@@ -73,7 +74,7 @@ export function findReminderAlert(
     target,
     point,
     slack,
-    isReminder: true,
+    reminder,
     eventTimeMs,
     fireAtMs: shiftedFireAtMs,
   };

@@ -5,7 +5,7 @@ import { createStoredRecord } from '@/storage/storedRecord';
 import { useStoredValue } from '@/storage/useStoredValue';
 import { MINUTE_MS } from '@/time/durations';
 
-import type { Reminder } from './alertPlan';
+import type { AlertPlan, Reminder } from './alertPlan';
 
 export const remindersRecord = createStoredRecord<Reminder[]>({
   key: 'reminders',
@@ -59,6 +59,24 @@ export async function updateReminders(leadMin: number, nowMs: number): Promise<v
   if (JSON.stringify(update(reminders)) !== JSON.stringify(reminders)) {
     await remindersRecord.apply(update);
   }
+}
+
+/** Stores the new time of each reminder whose slack has moved, so that every screen agrees. */
+export async function storeMovedReminders({ alerts }: AlertPlan): Promise<void> {
+  const replacements = new Map<Reminder, Reminder>();
+  for (const alert of alerts) {
+    const reminder = alert.kind === 'slack' && alert.reminder;
+    if (!reminder || reminder.slackTimeMs === alert.eventTimeMs) continue;
+    replacements.set(reminder, {
+      ...reminder,
+      slackTimeMs: alert.eventTimeMs,
+      fireAtMs: alert.fireAtMs,
+    });
+  }
+  if (replacements.size === 0) return;
+  await remindersRecord.apply((reminders) =>
+    reminders.map((reminder) => replacements.get(reminder) ?? reminder),
+  );
 }
 
 export function useReminder(targetId: string, slackTimeMs: number): Reminder | undefined {

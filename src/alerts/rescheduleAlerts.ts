@@ -14,7 +14,7 @@ import { alertStore, publishAlertPlan, rereadAlertPermission } from './alertStor
 import { toScheduledAlert } from './alertText';
 import { announcedEpisodesRecord, recordAnnouncedEpisodes } from './announcedEpisodeStore';
 import { planAlerts } from './planAlerts';
-import { remindersRecord, updateReminders } from './reminderStore';
+import { remindersRecord, storeMovedReminders, updateReminders } from './reminderStore';
 import { runSteps } from './runSteps';
 
 const EMPTY_PLAN: AlertPlan = { alerts: [], lastRecurringAlert: null };
@@ -85,6 +85,7 @@ export async function rescheduleAlerts(services: Services): Promise<void> {
     if (services.clock.getTimeMs() - nowMs > MINUTE_MS) return await rescheduleAlerts(services);
     await applyPlan(services, plan, nowMs);
     publishAlertPlan(plan);
+    await storeMovedReminders(plan);
     alertStore.hasFailed = false;
   } catch {
     alertStore.hasFailed = true;

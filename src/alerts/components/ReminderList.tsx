@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useSnapshot } from 'valtio';
 
 import { useNowMs } from '@/services/clockStore';
 import { useTargets } from '@/spots/targets';
@@ -8,11 +9,14 @@ import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
+import { alertStore, useAlertPlan } from '../alertStore';
 import { remindersRecord, removeReminder } from '../reminderStore';
 
 export function ReminderList(): ReactElement | null {
   const nowMs = useNowMs();
   const targets = useTargets();
+  const plan = useAlertPlan();
+  const { permission } = useSnapshot(alertStore);
   const rows = useStoredValue(remindersRecord)
     .flatMap(({ targetId, slackTimeMs }) => {
       const target = targets.find(({ id }) => id === targetId);
@@ -25,11 +29,18 @@ export function ReminderList(): ReactElement | null {
     <RowGroup title="Reminders">
       {rows.map(({ target, slackTimeMs }) => {
         const timeText = formatDateTime(slackTimeMs, nowMs);
+        const isUnscheduled =
+          permission === 'granted' &&
+          plan?.alerts.every(
+            (alert) => alert.target.id !== target.id || alert.eventTimeMs !== slackTimeMs,
+          );
         return (
           <ListRow
             key={`${target.id} ${slackTimeMs}`}
             title={target.name}
-            subtitle={`Slack ${timeText}`}
+            subtitle={
+              isUnscheduled ? `Not scheduled: no slack near ${timeText}` : `Slack ${timeText}`
+            }
             trailing={
               <IconButton
                 icon="close"
