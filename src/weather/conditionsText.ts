@@ -12,6 +12,11 @@ export const STORM_RISK_NAMES: Record<StormRisk, string> = {
   high: 'High',
 };
 
+/** Joins each figure to the word before it and to its unit with no-break spaces. */
+export function preventFigureBreaks(text: string): string {
+  return text.replace(/ (?=\d|(kn|m)\b)/g, '\u00A0');
+}
+
 /** "SW 15 kn" */
 export function formatWind({ fromDeg, speedMps }: Wind, unit: SpeedUnit): string {
   return `${formatCompassAbbreviation(fromDeg)} ${formatSpeed(speedMps, unit, 0)}`;

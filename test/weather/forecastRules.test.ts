@@ -6,7 +6,7 @@ import { getHourlyConditions } from '@/prediction/weather/conditions';
 import { findWindAgainstCurrentSpans } from '@/prediction/weather/windAgainstCurrent';
 import { DAY_MS, HOUR_MS } from '@/time/durations';
 import { convertMpsToKnots } from '@/units/speed';
-import { formatConditions, formatStormRisk } from '@/weather/conditionsText';
+import { formatConditions, formatStormRisk, preventFigureBreaks } from '@/weather/conditionsText';
 import { getFetchTable, loadFetchTable } from '@/weather/fetchTableStore';
 import { isForecastExpired, isForecastStale } from '@/weather/forecastAge';
 import { packedForecastSchema, packForecast, unpackForecast } from '@/weather/packedForecast';
@@ -108,6 +108,14 @@ describe('wording', () => {
       waves: { heightM: 0.84 },
     };
     expect(formatConditions(conditions, 'kn')).toBe('Wind SW 15 kn, gusts 21 · waves 0.8 m');
+  });
+
+  test('keeps a figure on the line of its unit', () => {
+    expect(preventFigureBreaks('gusts 21 · waves 0.8 m').split(' ')).toEqual([
+      'gusts\u00A021',
+      '·',
+      'waves\u00A00.8\u00A0m',
+    ]);
   });
 
   test('says that a missing value is unknown', () => {

@@ -36,7 +36,7 @@ describe('age', () => {
   test('acceptance check 12: weather fetched 13 h ago shows the stale badge', async () => {
     await storeForecast(createGrid({ nowMs: TEST_NOW_MS - 13 * HOUR_MS }));
     await renderForecast(null);
-    expect(screen.getByText('Updated 13 h ago')).toBeOnTheScreen();
+    expect(screen.getByText('Forecast updated 13 h ago')).toBeOnTheScreen();
     expect(screen.getByText('Stale')).toBeOnTheScreen();
   });
 
@@ -104,7 +104,7 @@ describe('refreshing', () => {
     expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
     services.weatherSource.fetchGrid.mockResolvedValue(createGrid());
     await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-    expect(screen.getByText('Updated just now')).toBeOnTheScreen();
+    expect(screen.getByText('Forecast updated just now')).toBeOnTheScreen();
   });
 
   test.each([

@@ -43,7 +43,7 @@ export function ForecastStatus(): ReactElement {
       <View style={styles.text}>
         <View style={styles.headline}>
           <AppText variant="secondary" aria-live={grid ? 'off' : 'polite'} style={styles.label}>
-            {grid ? `Updated ${formatAge(nowMs - grid.fetchedAtMs)}` : missingText}
+            {grid ? `Forecast updated ${formatAge(nowMs - grid.fetchedAtMs)}` : missingText}
           </AppText>
           {isStale && <Badge label="Stale" color="warning" icon="time" />}
         </View>

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Conditions } from '@/prediction/weather/conditions';
 import { useSettings } from '@/settings/settingsStore';
 import { HOUR_MS } from '@/time/durations';
-import { formatHour } from '@/time/formatTime';
-import { type DayRange, getTimeOfDay } from '@/time/melbourneTime';
+import { type DayRange, getTimeOfDay, type TimeOfDay } from '@/time/melbourneTime';
 import { AppText } from '@/ui/AppText';
 import { DirectionArrow } from '@/ui/DirectionArrow';
 import { GUTTER, usePalette } from '@/ui/theme';
@@ -25,7 +24,11 @@ const LABEL_HEIGHT = 18;
 /** Lower bounds of the scales, so that a light day is not drawn as tall as a gale. */
 const MIN_WIND_SCALE_MPS = convertKnotsToMps(25);
 const MIN_WAVE_SCALE_M = 1.5;
-const AXIS_TIMES = ['06:00', '12:00', '18:00'];
+const AXIS_LABELS: Record<TimeOfDay, string> = {
+  '06:00': '6 am',
+  '12:00': 'noon',
+  '18:00': '6 pm',
+};
 
 function listSlots(hours: Conditions[], { startTimeMs, endTimeMs }: DayRange): HourSlot[] {
   return Array.from({ length: (endTimeMs - startTimeMs) / HOUR_MS }, (_, index) => {
@@ -125,9 +128,9 @@ export function ForecastStrip({ hours, dayRange }: ForecastStripProps): ReactEle
       <View style={styles.axis}>
         {slots.map(({ timeMs }) => (
           <View key={timeMs} style={styles.axisSlot}>
-            {AXIS_TIMES.includes(getTimeOfDay(timeMs)) && (
+            {getTimeOfDay(timeMs) in AXIS_LABELS && (
               <View style={styles.axisTick}>
-                <HourLabel text={formatHour(timeMs)} color="secondaryText" />
+                <HourLabel text={AXIS_LABELS[getTimeOfDay(timeMs)]} color="secondaryText" />
               </View>
             )}
           </View>

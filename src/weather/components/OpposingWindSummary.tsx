@@ -12,7 +12,7 @@ import { Icon } from '@/ui/Icon';
 import { applyOpacity } from '@/ui/palette';
 import { GUTTER, RADII, usePalette } from '@/ui/theme';
 
-import { formatOpposingWind, formatWind } from '../conditionsText';
+import { formatOpposingWind, formatWind, preventFigureBreaks } from '../conditionsText';
 import type { WindEpisode } from '../windEpisodes';
 
 interface OpposingWindSummaryProps {
@@ -20,8 +20,6 @@ interface OpposingWindSummaryProps {
   episodes: WindEpisode[];
   dayRange: DayRange;
 }
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** Claims no more than the forecast's known hours show. */
 function formatAbsence(hours: Conditions[], { startTimeMs, endTimeMs }: DayRange): string {
@@ -64,7 +62,7 @@ export function OpposingWindSummary({
                 {title}
               </AppText>
               <AppText variant="secondary">
-                About {range} · {windText.replaceAll(' ', NO_BREAK_SPACE)}
+                About {range} · {preventFigureBreaks(windText)}
               </AppText>
             </View>
           </View>

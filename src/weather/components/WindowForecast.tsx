@@ -9,7 +9,12 @@ import { formatForSpeech } from '@/slack/slackText';
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
 
-import { formatConditions, formatOpposingWind, formatStormRisk } from '../conditionsText';
+import {
+  formatConditions,
+  formatOpposingWind,
+  formatStormRisk,
+  preventFigureBreaks,
+} from '../conditionsText';
 import { useForecast } from '../useForecast';
 import { getWindowConditions } from '../windowConditions';
 
@@ -35,7 +40,7 @@ export function WindowForecast({ point, slack }: WindowForecastProps): ReactElem
   return (
     <View style={styles.container}>
       <AppText variant="secondary" color="secondaryText" aria-label={formatForSpeech(text)}>
-        {text}
+        {preventFigureBreaks(text)}
       </AppText>
       {opposedStream && (
         <Badge label={formatOpposingWind(opposedStream)} color="danger" icon="warning" />
