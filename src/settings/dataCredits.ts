@@ -1,6 +1,8 @@
 export interface DataCredit {
   publisher: string;
   contribution: string;
+  /** Present where the licence asks for a link. */
+  url?: string;
 }
 
 export const BUREAU_CONDITIONS_URL = 'https://www.bom.gov.au/other/copyright.shtml';
@@ -19,6 +21,7 @@ export const DATA_CREDITS: DataCredit[] = [
   {
     publisher: 'OpenStreetMap contributors',
     contribution: 'Tidal flats, piers, seamarks and place names. ODbL.',
+    url: 'https://www.openstreetmap.org/copyright',
   },
   {
     publisher: 'Copernicus',

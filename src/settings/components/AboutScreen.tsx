@@ -7,11 +7,18 @@ import { getTidalModel } from '@/services/tidalModelStore';
 import { AppText } from '@/ui/AppText';
 import { BrandMark } from '@/ui/BrandMark';
 import { Icon } from '@/ui/Icon';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, type ListRowProps } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/Sheet';
 
 import { BUREAU_CONDITIONS_URL, DATA_CREDITS } from '../dataCredits';
+
+function getLinkProps(url: string): Pick<ListRowProps, 'trailing' | 'onPress'> {
+  return {
+    trailing: <Icon name="open-outline" size={20} color="accent" />,
+    onPress: () => void Linking.openURL(url),
+  };
+}
 
 export function AboutScreen(): ReactElement {
   const { medianMin, percentile95Min } = getTidalModel().ripSlackError;
@@ -55,15 +62,16 @@ export function AboutScreen(): ReactElement {
           title="Not endorsed by the Bureau"
           subtitle="Bayturn’s predictions derive from modified Bureau of Meteorology data. They are not the official tables."
         />
-        <ListRow
-          title="The Bureau’s conditions of use"
-          trailing={<Icon name="open-outline" size={20} color="accent" />}
-          onPress={() => void Linking.openURL(BUREAU_CONDITIONS_URL)}
-        />
+        <ListRow title="The Bureau’s conditions of use" {...getLinkProps(BUREAU_CONDITIONS_URL)} />
       </RowGroup>
       <RowGroup title="Credits">
-        {DATA_CREDITS.map(({ publisher, contribution }) => (
-          <ListRow key={publisher} title={publisher} subtitle={contribution} />
+        {DATA_CREDITS.map(({ publisher, contribution, url }) => (
+          <ListRow
+            key={publisher}
+            title={publisher}
+            subtitle={contribution}
+            {...(url && getLinkProps(url))}
+          />
         ))}
       </RowGroup>
     </Sheet>
