@@ -52,7 +52,7 @@ const DARK_PALETTE: Palette = {
   warning: '#F2D04B',
   danger: '#FF7377',
   track: '#FF5A5F',
-  night: '#00000059',
+  night: '#2B3F8040',
   scrim: '#00000099',
   land: '#262A2E',
   shoreline: '#4A525A',
