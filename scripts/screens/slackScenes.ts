@@ -20,15 +20,15 @@ async function expandSheet(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Resize sheet' }).click();
 }
 
-/** Expands the sheet, and scrolls the element with `text` to its top. */
-function createScrollAction(text: string | RegExp): (page: Page) => Promise<void> {
+/** Expands the sheet, and scrolls the element with `text` to its middle. */
+function createScrollAction(text: string): (page: Page) => Promise<void> {
   return async (page) => {
     await expandSheet(page);
     await page
       .locator('#sheet-frame')
-      .getByText(text)
+      .getByText(text, { exact: true })
       .first()
-      .evaluate((element) => element.scrollIntoView());
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   };
 }
 
@@ -44,13 +44,13 @@ export const SLACK_SCENES: Scene[] = [
     name: 'site-day',
     route: '/site/popes-eye',
     parameters: CURRENTS,
-    prepare: createScrollAction(/^Today/),
+    prepare: createScrollAction('noon'),
   },
   {
     name: 'site-25-hour-day',
     route: `/site/the-rip?timeMs=${Date.parse('2027-04-04T02:30+10:00')}`,
     parameters: CURRENTS,
-    prepare: createScrollAction(/^Sun 4 Apr/),
+    prepare: createScrollAction('noon'),
   },
   {
     name: 'site-confidence',

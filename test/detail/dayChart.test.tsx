@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getCurrent } from '@/prediction/current';
@@ -19,7 +20,7 @@ const HIDDEN = { includeHiddenElements: true };
 const point = getPredictionPoint(loadBundledTidalModel(), findSiteById('popes-eye'));
 
 function getChart() {
-  return screen.getByRole('slider', { name: /^Current through the day/ });
+  return screen.getByRole('adjustable', { name: /^Current through the day/ });
 }
 
 async function renderChart(settings = {}) {
@@ -30,7 +31,10 @@ async function renderChart(settings = {}) {
 
 function dragThrough(positionsX) {
   const events = positionsX.map((x) => ({ x, translationX: x - positionsX[0] }));
-  act(() => fireGestureHandler(getByGestureTestId('curve-scrub'), [events[0], ...events, {}]));
+  const endEvent = { ...events.at(-1), state: State.END };
+  act(() =>
+    fireGestureHandler(getByGestureTestId('curve-scrub'), [events[0], ...events, endEvent]),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createChartScale, PLOT_HEIGHT } from '@/detail/chartScale';
 import { createDaySummary } from '@/detail/daySummary';

@@ -100,6 +100,12 @@ describe('confidence', () => {
   });
 });
 
+test('on Complete, a missing forecast leaves the windows in place', async () => {
+  await renderApp('/site/the-rip', { tier: 'complete' });
+  expect(screen.getByText('Forecast unavailable offline.')).toBeOnTheScreen();
+  expect(screen.getByText('Slack windows under 0.5 kn')).toBeOnTheScreen();
+});
+
 test('the star follows and unfollows the site', async () => {
   const isFollowed = () => getTargets().find(({ id }) => id === 'the-rip').isFollowed;
   await renderApp('/site/the-rip');
@@ -176,7 +182,7 @@ describe('on Currents', () => {
     await renderApp(`/site/the-rip?timeMs=${timeMs}`, { tier: 'currents' });
     expect(screen.getByText('Slack on Tue 12 Jan')).toBeOnTheScreen();
     expect(
-      screen.getByRole('slider', { name: /^Current through the day/ }),
+      screen.getByRole('adjustable', { name: /^Current through the day/ }),
     ).toHaveAccessibilityValue({
       text: new RegExp(`^${formatTime(timeMs)}`),
     });

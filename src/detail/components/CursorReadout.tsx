@@ -44,7 +44,7 @@ export function CursorReadout({
   return (
     <View style={styles.readout}>
       <View style={styles.text}>
-        <AppText variant="secondary" color="secondaryText" {...SINGLE_LINE_PROPS}>
+        <AppText variant="caption" color="secondaryText" {...SINGLE_LINE_PROPS}>
           <AppText isBold maxFontSizeMultiplier={SINGLE_LINE_PROPS.maxFontSizeMultiplier}>
             {formatTime(current.timeMs)} · {formatSpeed(current.speedMps, speedUnit)}
           </AppText>
@@ -77,11 +77,11 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 2,
     paddingLeft: GUTTER,
     paddingRight: 10,
   },
   text: { flex: 1, gap: 1 },
   button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  pill: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADII.pill },
+  pill: { paddingHorizontal: 8, paddingVertical: 6, borderRadius: RADII.pill },
 });

@@ -98,7 +98,8 @@ export function DayChart({ point, day, selectedDay }: DayChartProps): ReactEleme
       <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS sets the adjustable trait for this value only, not for role="slider".
+          accessibilityRole="adjustable"
           aria-label={spokenSummary}
           aria-valuetext={formatForSpeech(
             `${formatTime(cursorTimeMs)}, ${formatStreamSpeed(current, speedUnit)}`,

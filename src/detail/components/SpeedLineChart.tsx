@@ -18,6 +18,11 @@ interface SpeedLineChartProps {
   scale: ChartScale;
 }
 
+/** LineChart would otherwise mount an empty Text for each sample. */
+function renderNoLabel(): null {
+  return null;
+}
+
 /** The signed-speed line and its area, in the flood colour above the axis and the ebb below. */
 export function SpeedLineChart({ curve, scale }: SpeedLineChartProps): ReactElement {
   const { flood, ebb } = usePalette();
@@ -42,7 +47,10 @@ export function SpeedLineChart({ curve, scale }: SpeedLineChartProps): ReactElem
 
   return (
     <LineChart
-      data={curve.map(({ signedSpeedMps }) => ({ value: signedSpeedMps }))}
+      data={curve.map(({ signedSpeedMps }) => ({
+        value: signedSpeedMps,
+        labelComponent: renderNoLabel,
+      }))}
       width={scale.width}
       spacing={scale.width / (curve.length - 1)}
       initialSpacing={0}
