@@ -89,9 +89,13 @@ canvas {
 .water,
 .sea,
 .depth {
-  -webkit-text-stroke: 3px var(--halo);
-  paint-order: stroke;
-  text-shadow: 0 0 2px var(--halo);
+  text-shadow:
+    1px 1px 1px var(--halo),
+    -1px 1px 1px var(--halo),
+    1px -1px 1px var(--halo),
+    -1px -1px 1px var(--halo),
+    0 0 2px var(--halo),
+    0 0 3px var(--halo);
 }
 
 .town,

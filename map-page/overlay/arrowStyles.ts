@@ -7,6 +7,8 @@ import { clamp } from '../geometry/clamp';
 import type { Arrow, ArrowGeometry } from './arrowLayout';
 
 export interface ArrowStyle extends ArrowGeometry {
+  /** Speeds are rounded to this step before they are coloured. */
+  colorStepMps: number;
   getFillColor(speedMps: number, colorScheme: ColorScheme): string;
   getOutlineColor?(speedMps: number, colorScheme: ColorScheme): string;
 }
@@ -25,6 +27,7 @@ function getSpeedOpacity(speedMps: number): number {
 /** The arrows mode: length and colour both show the speed. */
 export const CURRENT_ARROWS: ArrowStyle = {
   spacingPx: 20,
+  colorStepMps: 0.05,
   minSpeedMps: 0.015,
   getLengthPx: (speedMps) => Math.min(4.5 + 11 * Math.sqrt(speedMps), 21),
   getFillColor: (speedMps) =>
@@ -44,6 +47,7 @@ export const CURRENT_ARROWS: ArrowStyle = {
 /** Sparse arrows that add the direction to the colour mode. */
 export const DIRECTION_ARROWS: ArrowStyle = {
   spacingPx: 28,
+  colorStepMps: 0.1,
   minSpeedMps: CURRENT_ARROWS.minSpeedMps,
   getLengthPx: (speedMps) => Math.min(6 + 7 * Math.sqrt(speedMps), 15),
   getFillColor: (speedMps, colorScheme) =>
@@ -52,6 +56,7 @@ export const DIRECTION_ARROWS: ArrowStyle = {
 
 export const WIND_ARROWS: ArrowStyle = {
   spacingPx: 40,
+  colorStepMps: 2,
   minSpeedMps: 0.5,
   getLengthPx: (speedMps) => Math.min(9 + speedMps, 26),
   getFillColor: (_speedMps, colorScheme) => formatColor(INK_COLORS[colorScheme], 0.6),
@@ -63,15 +68,23 @@ export function drawArrows(
   style: ArrowStyle,
   colorScheme: ColorScheme,
 ): void {
+  // Arrows of nearly equal speed share a path, so each colour is computed and set once.
+  const groups: Arrow[][] = [];
+  for (const arrow of arrows)
+    (groups[Math.round(arrow.speedMps / style.colorStepMps)] ??= []).push(arrow);
+
   context.lineWidth = 0.7;
-  for (const { outline, speedMps } of arrows) {
+  groups.forEach((group, step) => {
     context.beginPath();
-    for (const { x, y } of outline) context.lineTo(x, y);
-    context.closePath();
-    context.fillStyle = style.getFillColor(speedMps, colorScheme);
+    for (const { outline } of group) {
+      const last = outline[outline.length - 1];
+      context.moveTo(last.x, last.y);
+      for (const { x, y } of outline) context.lineTo(x, y);
+    }
+    context.fillStyle = style.getFillColor(step * style.colorStepMps, colorScheme);
     context.fill();
-    if (!style.getOutlineColor) continue;
-    context.strokeStyle = style.getOutlineColor(speedMps, colorScheme);
+    if (!style.getOutlineColor) return;
+    context.strokeStyle = style.getOutlineColor(step * style.colorStepMps, colorScheme);
     context.stroke();
-  }
+  });
 }

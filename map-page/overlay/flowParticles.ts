@@ -1,10 +1,15 @@
+import type { Velocity } from '@/prediction/currentField';
+
 import type { VectorField } from '../field/vectorField';
+import type { LandTest } from '../geometry/landMask';
 import { convertToScreen, convertToWorld, type Point, type View } from '../geometry/mercator';
 
 /** A point in screen coordinates that drifts with the current. */
 interface Particle extends Point {
   ageS: number;
   lifetimeS: number;
+  /** The recent screen velocity, in pixels per second. Null until the particle first moves. */
+  tailMotion: Point | null;
 }
 
 export interface Flow {
@@ -38,11 +43,11 @@ function getScreenSpeedPxPerS(speedMps: number): number {
 function createParticle(view: View, ageFraction: number): Particle {
   const lifetimeS = 1.6 + 1.6 * Math.random();
   const [x, y] = [Math.random() * view.width, Math.random() * view.height];
-  return { x, y, ageS: ageFraction * lifetimeS, lifetimeS };
+  return { x, y, ageS: ageFraction * lifetimeS, lifetimeS, tailMotion: null };
 }
 
 function wrap(value: number, length: number): number {
-  return ((value % length) + length) % length;
+  return value - length * Math.floor(value / length);
 }
 
 /** Moves the particles with a pan, wrapping at the edges so that their density stays even. */
@@ -62,23 +67,14 @@ function followView(flow: Flow, view: View): void {
   }
 }
 
-/** Advances `flow` in place by `elapsedS`, and returns the streaks that lie wholly on water. */
+/** Advances `flow` in place by `elapsedS`, and returns the streaks that do not touch land. */
 export function advanceFlow(
   flow: Flow,
   view: View,
   getVelocity: VectorField,
+  isOnLand: LandTest,
   elapsedS: number,
 ): Streak[] {
-  /** Returns the screen velocity in pixels per second, or null where nothing flows. */
-  function getMotion(screen: Point): (Point & { speedMps: number }) | null {
-    const velocity = getVelocity(convertToWorld(view, screen));
-    if (!velocity) return null;
-    const speedMps = Math.sqrt(velocity.eastMps ** 2 + velocity.northMps ** 2);
-    if (speedMps < MIN_SPEED_MPS) return null;
-    const factor = getScreenSpeedPxPerS(speedMps) / speedMps;
-    return { x: velocity.eastMps * factor, y: -velocity.northMps * factor, speedMps };
-  }
-
   followView(flow, view);
   const streaks: Streak[] = [];
   for (const particle of flow.particles) {
@@ -86,22 +82,38 @@ export function advanceFlow(
     if (particle.ageS > particle.lifetimeS) Object.assign(particle, createParticle(view, 0));
 
     // A particle on land waits out its lifetime, or the water would fill up with respawned ones.
-    const head = { x: particle.x, y: particle.y };
-    const headMotion = getMotion(head);
-    if (!headMotion) continue;
-    particle.x += headMotion.x * elapsedS;
-    particle.y += headMotion.y * elapsedS;
-
-    const middle = stepBack(head, headMotion);
-    const middleMotion = getMotion(middle);
-    if (!middleMotion) continue;
-    const tail = stepBack(middle, middleMotion);
-    if (!getMotion(tail)) continue;
-    const fadeS = Math.min(particle.ageS, particle.lifetimeS - particle.ageS, FADE_DURATION_S);
-    const opacity = fadeS / FADE_DURATION_S;
-    streaks.push({ head, middle, tail, speedMps: headMotion.speedMps, opacity });
+    const velocity = getVelocity(convertToWorld(view, particle));
+    const streak = velocity && advanceParticle(particle, velocity, elapsedS);
+    if (!streak) continue;
+    const touchesLand =
+      isOnLand(convertToWorld(view, streak.head)) ||
+      isOnLand(convertToWorld(view, streak.middle)) ||
+      isOnLand(convertToWorld(view, streak.tail));
+    if (!touchesLand) streaks.push(streak);
   }
   return streaks;
+}
+
+/** Moves `particle` and returns its streak, or null in still water. */
+function advanceParticle(particle: Particle, velocity: Velocity, elapsedS: number): Streak | null {
+  const speedMps = Math.sqrt(velocity.eastMps ** 2 + velocity.northMps ** 2);
+  if (speedMps < MIN_SPEED_MPS) return null;
+  const factor = getScreenSpeedPxPerS(speedMps) / speedMps;
+  const motion = { x: velocity.eastMps * factor, y: -velocity.northMps * factor };
+  particle.x += motion.x * elapsedS;
+  particle.y += motion.y * elapsedS;
+
+  // The tail turns after the head, which curves the streak without a second sample of the field.
+  const tailMotion = (particle.tailMotion ??= motion);
+  const blend = elapsedS === 0 ? 1 : elapsedS / (STREAK_DURATION_S / 2);
+  tailMotion.x += (motion.x - tailMotion.x) * blend;
+  tailMotion.y += (motion.y - tailMotion.y) * blend;
+
+  const head = { x: particle.x, y: particle.y };
+  const middle = stepBack(head, motion);
+  const fadeS = Math.min(particle.ageS, particle.lifetimeS - particle.ageS, FADE_DURATION_S);
+  const opacity = fadeS / FADE_DURATION_S;
+  return { head, middle, tail: stepBack(middle, tailMotion), speedMps, opacity };
 }
 
 function stepBack(point: Point, motion: Point): Point {

@@ -1,7 +1,6 @@
 import type { ScreenRectangle } from '@/map/protocol/messages';
 import { SECOND_MS } from '@/time/durations';
 
-import type { VectorField } from '../field/vectorField';
 import type { WaterLayer } from '../field/waterLayer';
 import type { LandTest } from '../geometry/landMask';
 import type { View } from '../geometry/mercator';
@@ -36,10 +35,8 @@ export function createVectorRenderer(parent: HTMLElement, isOnLand: LandTest): V
   let previousTimeMs = 0;
 
   return (state, view, waterLayer, labelFrames) => {
-    const { vectorStyle } = waterLayer;
+    const { vectorStyle, getVelocity } = waterLayer;
     const { colorScheme } = state.layers;
-    const getVelocity: VectorField = (world) =>
-      isOnLand(world) ? null : waterLayer.getVelocity(world);
 
     resetOverlay(context, view);
     if (vectorStyle === 'flow') {
@@ -47,7 +44,7 @@ export function createVectorRenderer(parent: HTMLElement, isOnLand: LandTest): V
       const stepMs = Math.min(timeMs - previousTimeMs, MAX_STEP_MS);
       previousTimeMs = timeMs;
       const elapsedS = isFlowAnimated(state, waterLayer) ? stepMs / SECOND_MS : 0;
-      drawStreaks(context, advanceFlow(flow, view, getVelocity, elapsedS), colorScheme);
+      drawStreaks(context, advanceFlow(flow, view, getVelocity, isOnLand, elapsedS), colorScheme);
     } else if (vectorStyle !== 'none') {
       const arrows = layOutArrows(view, getVelocity, isOnLand, vectorStyle).filter(({ center }) =>
         labelFrames.every((frame) => getDistanceToRectangle(center, frame) > LABEL_GAP_PX),

@@ -6,8 +6,7 @@ import { PHONE_VIEW } from './fixtures';
 
 const SHORE_X = 200;
 const isOnLand = (world) => convertToScreen(PHONE_VIEW, world).x > SHORE_X;
-const createUniformField = (eastMps, northMps) => (world) =>
-  isOnLand(world) ? null : { eastMps, northMps };
+const createUniformField = (eastMps, northMps) => () => ({ eastMps, northMps });
 const layOutUniformArrows = (eastMps, northMps) =>
   layOutArrows(PHONE_VIEW, createUniformField(eastMps, northMps), isOnLand, CURRENT_ARROWS);
 
@@ -45,7 +44,13 @@ describe('flow', () => {
 
   test('carries a particle downstream with its tail upstream', () => {
     const flow = createFlowAt(100, 100);
-    const [{ head, tail }] = advanceFlow(flow, PHONE_VIEW, createUniformField(0, -1), 0.1);
+    const [{ head, tail }] = advanceFlow(
+      flow,
+      PHONE_VIEW,
+      createUniformField(0, -1),
+      isOnLand,
+      0.1,
+    );
     expect(flow.particles[0].y).toBeGreaterThan(100);
     expect(tail.y).toBeLessThan(head.y);
   });
@@ -53,7 +58,7 @@ describe('flow', () => {
   test.each([1, -1])('keeps streaks off land in a current of %d m/s towards it', (eastMps) => {
     const flow = { view: null, particles: [] };
     const streaks = Array.from({ length: 20 }, () =>
-      advanceFlow(flow, PHONE_VIEW, createUniformField(eastMps, 0), 0.05),
+      advanceFlow(flow, PHONE_VIEW, createUniformField(eastMps, 0), isOnLand, 0.05),
     ).flat();
     expect(streaks.length).toBeGreaterThan(1000);
     expect(streaks.filter(({ head, tail }) => Math.max(head.x, tail.x) > SHORE_X)).toEqual([]);
@@ -62,7 +67,7 @@ describe('flow', () => {
   test('keeps a particle over the same water during a pan', () => {
     const flow = createFlowAt(100, 100);
     const { x: left, y: top } = convertToWorld(PHONE_VIEW, { x: 30, y: -20 });
-    advanceFlow(flow, { ...PHONE_VIEW, left, top }, createUniformField(1, 0), 0);
+    advanceFlow(flow, { ...PHONE_VIEW, left, top }, createUniformField(1, 0), isOnLand, 0);
     expect(flow.particles[0]).toMatchObject({ x: expect.closeTo(70), y: expect.closeTo(120) });
   });
 });
