@@ -16,7 +16,7 @@ const MARKER_MARGIN_MS = HOUR_MS;
 const MIN_INTERVAL_COUNT = 45;
 const MAX_STEP_MS = 30 * MINUTE_MS;
 
-export interface CardCurve extends TimeSpan {
+interface CardCurve extends TimeSpan {
   signedSpeedsMps: number[];
   windows: TimeSpan[];
 }
