@@ -9,7 +9,7 @@ import type { WindowFilters } from './filterStore';
 import { isInDaylight, type PlanDay } from './planDay';
 
 /** Beyond this, the time of the turn no longer decides when to go. */
-export const LONG_WINDOW_MS = 3 * HOUR_MS;
+export const LONG_WINDOW_MS = 4 * HOUR_MS;
 
 export interface TargetPlan {
   target: Target;

@@ -44,8 +44,8 @@ function createWindowItem(window: PlannedWindow): PlannerItem {
 }
 
 /**
- * Lists the short windows, then the long ones of weak sites. Windows that ended before
- * `passedBeforeMs` are counted in one item instead.
+ * In time order, the long windows of weak sites follow in their own section. Windows that ended
+ * before `passedBeforeMs` are counted in one item instead.
  */
 export function createListItems(
   windows: PlannedWindow[],
@@ -56,14 +56,15 @@ export function createListItems(
     .filter(({ span }) => span.endTimeMs >= passedBeforeMs)
     .sort((first, second) => compareWindows(order, first, second));
   const passedCount = windows.length - shownWindows.length;
-  const longItems = shownWindows.filter(({ isLong }) => isLong).map(createWindowItem);
+  const isInLongSection = ({ isLong }: PlannedWindow): boolean => isLong && order === 'time';
+  const longItems = shownWindows.filter(isInLongSection).map(createWindowItem);
   const longTitle = `Slow for more than ${formatDuration(LONG_WINDOW_MS)}`;
 
   const items: PlannerItem[] = [{ key: 'listHeading', type: 'listHeading' }];
   if (windows.length === 0) items.push({ key: 'noWindows', type: 'noWindows' });
   if (passedCount > 0) items.push({ key: 'passedToggle', type: 'passedToggle', passedCount });
   return items.concat(
-    shownWindows.filter(({ isLong }) => !isLong).map(createWindowItem),
+    shownWindows.filter((window) => !isInLongSection(window)).map(createWindowItem),
     longItems.length > 0 ? [{ key: 'longHeading', type: 'longHeading', title: longTitle }] : [],
     longItems,
   );

@@ -136,16 +136,15 @@ describe('list', () => {
     ]);
   });
 
-  test('ordering by length puts the longest of each section first', () => {
+  test('ordering by length puts the longest first, whatever the site', () => {
     expect(describeItems(createListItems(windows, 'length', 0))).toEqual([
       'listHeading',
+      '08:00',
+      '02:00',
       '15:20',
       '09:15',
       '21:00',
       '03:00',
-      'longHeading',
-      '08:00',
-      '02:00',
     ]);
   });
 

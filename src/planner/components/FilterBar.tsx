@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
     paddingHorizontal: 10,
+    paddingVertical: 4,
     borderRadius: RADII.pill,
   },
 });

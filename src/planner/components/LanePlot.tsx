@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { usePalette } from '@/ui/theme';
 
 import { getSpanFraction, type PlanDay } from '../planDay';
-import type { PlannedWindow } from '../plannedWindows';
+import { LONG_WINDOW_MS, type PlannedWindow } from '../plannedWindows';
 import { createRibbonPath } from '../streamRibbon';
 
 export const PLOT_HEIGHT = 24;
@@ -24,9 +24,9 @@ interface LanePlotProps {
   width: number;
 }
 
-/** 1 up to an hour, falling to 0 at 4 hours, so that long windows do not dominate the chart. */
+/** 1 up to an hour, falling to 0 for a long window, so that weak sites do not dominate the chart. */
 function getEmphasis(durationMs: number): number {
-  return Math.min(1, Math.max(0, (4 * HOUR_MS - durationMs) / (3 * HOUR_MS)));
+  return Math.min(1, Math.max(0, (LONG_WINDOW_MS - durationMs) / (LONG_WINDOW_MS - HOUR_MS)));
 }
 
 /** The streams as a ribbon that narrows at each slack, and the windows to scale. */
