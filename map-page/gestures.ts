@@ -3,7 +3,7 @@ import type { Map as MapLibreMap } from 'maplibre-gl';
 import { postToApp } from './bridge';
 import { getView } from './camera/mapCamera';
 import type { LandTest } from './geometry/landMask';
-import { convertToWorld, unprojectPoint, type Point } from './geometry/mercator';
+import { convertToWorld, convertWorldToPosition, type Point } from './geometry/mercator';
 
 const LONG_PRESS_DELAY_MS = 500;
 const LONG_PRESS_TOLERANCE_PX = 10;
@@ -26,7 +26,7 @@ export function listenToGestures(
 
   function reportLongPress(): void {
     hasLongPressed = true;
-    const position = unprojectPoint(convertToWorld(getView(map), pressStart));
+    const position = convertWorldToPosition(convertToWorld(getView(map), pressStart));
     postToApp({ type: 'longPress', position });
   }
 
@@ -51,7 +51,7 @@ export function listenToGestures(
     if (hasLongPressed || originalEvent.target !== canvas) return;
     const world = convertToWorld(getView(map), point);
     const targetId = findTargetId(point);
-    const tap = { position: unprojectPoint(world), targetId, isOnLand: isOnLand(world) };
+    const tap = { position: convertWorldToPosition(world), targetId, isOnLand: isOnLand(world) };
     const reportTap = (): void => postToApp({ type: 'tap', ...tap });
     if (targetId !== null) reportTap();
     else tapTimer = window.setTimeout(reportTap, DOUBLE_TAP_DELAY_MS);

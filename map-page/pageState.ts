@@ -2,7 +2,7 @@ import type { AppMessage, MapLayers, MapUserPosition, MapViewport } from '@/map/
 import type { Position } from '@/prediction/geometry';
 import type { WeatherGrid } from '@/prediction/weather/weatherGrid';
 
-import { projectPosition, type Point } from './geometry/mercator';
+import { convertPositionToWorld, type Point } from './geometry/mercator';
 import { prepareSpots, type ProjectedSpot } from './labels/spotDots';
 
 /** What the app has asked the page to show. */
@@ -75,12 +75,12 @@ export function applyMessage(state: PageState, message: AppMessage): void {
       state.userPosition = message.position;
       break;
     case 'setTrack':
-      state.trackSegments = message.segments.map((segment) => segment.map(projectPosition));
+      state.trackSegments = message.segments.map((segment) => segment.map(convertPositionToWorld));
       break;
     case 'appendTrackPoint': {
       const segments = state.trackSegments;
       if (message.isSegmentStart || segments.length === 0) segments.push([]);
-      segments[segments.length - 1].push(projectPosition(message.position));
+      segments[segments.length - 1].push(convertPositionToWorld(message.position));
       break;
     }
     case 'setViewport':

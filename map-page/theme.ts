@@ -2,7 +2,7 @@ import { applyOpacity, PALETTES, type ColorScheme } from '@/ui/palette';
 
 const LABEL_COLORS = {
   light: { landText: '#5C5540', waterText: '#235A80', waterHalo: '#E3F1F9' },
-  dark: { landText: '#B4BCC6', waterText: '#A9CDE8', waterHalo: '#0F2538' },
+  dark: { landText: '#B4BCC6', waterText: '#CFE5F6', waterHalo: '#0F2538' },
 };
 
 /** Sets the colour variables that `page.css` reads. */
@@ -17,9 +17,9 @@ export function applyTheme(element: HTMLElement, colorScheme: ColorScheme): void
     '--pill-edge': applyOpacity(palette.text, colorScheme === 'dark' ? 0.3 : 0.12),
     '--readout': applyOpacity(palette.floating, 0.72),
     '--land-text': landText,
-    '--land-halo': applyOpacity(palette.land, 0.9),
+    '--land-halo': palette.land,
     '--water-text': waterText,
-    '--water-halo': applyOpacity(waterHalo, 0.75),
+    '--water-halo': waterHalo,
   };
   for (const [name, value] of Object.entries(variables)) element.style.setProperty(name, value);
 }

@@ -8,8 +8,8 @@ import {
   convertZoomToScale,
   projectLat,
   projectLon,
-  projectPosition,
-  unprojectPoint,
+  convertPositionToWorld,
+  convertWorldToPosition,
 } from '../geometry/mercator';
 
 /** The Heads, from Point Lonsdale to Portsea, in the part of a phone's screen above the card. */
@@ -33,11 +33,11 @@ export function constrainCamera(
   const zoom = clamp(camera.zoom, minZoom, MAX_ZOOM);
   const halfWidth = width / 2 / convertZoomToScale(zoom);
   const halfHeight = height / 2 / convertZoomToScale(zoom);
-  const center = projectPosition({
+  const center = convertPositionToWorld({
     lat: clamp(camera.lat, CENTER_LIMITS.south, CENTER_LIMITS.north),
     lon: clamp(camera.lon, CENTER_LIMITS.west, CENTER_LIMITS.east),
   });
-  const position = unprojectPoint({
+  const position = convertWorldToPosition({
     x: clamp(center.x, left + halfWidth, right - halfWidth),
     y: clamp(center.y, top + halfHeight, bottom - halfHeight),
   });

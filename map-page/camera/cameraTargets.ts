@@ -4,8 +4,8 @@ import {
   convertScaleToZoom,
   convertToScreen,
   convertZoomToScale,
-  projectPosition,
-  unprojectPoint,
+  convertPositionToWorld,
+  convertWorldToPosition,
   type Point,
   type View,
 } from '../geometry/mercator';
@@ -35,13 +35,13 @@ export function getTargetCamera(
 
   function centerInArea({ x, y }: Point, zoom: number): MapCamera {
     const offsetPx = view.height / 2 - (area.y + area.height / 2);
-    return { ...unprojectPoint({ x, y: y + offsetPx / convertZoomToScale(zoom) }), zoom };
+    return { ...convertWorldToPosition({ x, y: y + offsetPx / convertZoomToScale(zoom) }), zoom };
   }
 
   if (command.type === 'fitBounds') {
     const { south, west, north, east } = command.bounds;
-    const topLeft = projectPosition({ lat: north, lon: west });
-    const bottomRight = projectPosition({ lat: south, lon: east });
+    const topLeft = convertPositionToWorld({ lat: north, lon: west });
+    const bottomRight = convertPositionToWorld({ lat: south, lon: east });
     const scale = Math.min(
       Math.max(area.width - 2 * MARGIN_PX, 1) / Math.abs(bottomRight.x - topLeft.x),
       Math.max(area.height - 2 * MARGIN_PX, 1) / Math.abs(bottomRight.y - topLeft.y),
@@ -50,7 +50,7 @@ export function getTargetCamera(
     return centerInArea(center, Math.min(convertScaleToZoom(scale), MAX_FIT_ZOOM));
   }
 
-  const world = projectPosition(command.position);
+  const world = convertPositionToWorld(command.position);
   if (command.type === 'centerOn') {
     return centerInArea(world, Math.max(view.zoom, command.minZoom ?? 0));
   }

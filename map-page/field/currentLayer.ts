@@ -8,7 +8,7 @@ import {
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { formatSpeedValue } from '@/units/speed';
 
-import { unprojectPoint } from '../geometry/mercator';
+import { convertWorldToPosition } from '../geometry/mercator';
 import { CURRENT_ARROWS, DIRECTION_ARROWS } from '../overlay/arrowStyles';
 import { createNodeColorField } from './colorField';
 import { CURRENT_SCALE } from './colorScales';
@@ -36,7 +36,7 @@ export function createCurrentLayer(
     ),
     getVelocity(world) {
       const velocity = { eastMps: 0, northMps: 0 };
-      return sampleCurrentField(field, unprojectPoint(world), velocity) ? velocity : null;
+      return sampleCurrentField(field, convertWorldToPosition(world), velocity) ? velocity : null;
     },
     vectorStyle: VECTOR_STYLES[currentMode],
     formatValue(position) {

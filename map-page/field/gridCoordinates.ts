@@ -1,7 +1,7 @@
 import { findAxisIndex } from '@/prediction/gridSearch';
 import type { GridAxes } from '@/prediction/tidalModel';
 
-import { convertToWorld, unprojectPoint, type View } from '../geometry/mercator';
+import { convertToWorld, convertWorldToPosition, type View } from '../geometry/mercator';
 
 /** Returns the fractional index of `value` on an ascending axis, clamped to the axis. */
 export function getAxisCoordinate(axis: Float64Array, value: number): number {
@@ -27,7 +27,7 @@ export function createGridCoordinates(
   for (let pixel = 0; pixel < length; pixel++) {
     const x = ((pixel + 0.5) / bufferWidth) * view.width;
     const y = (1 - (pixel + 0.5) / bufferHeight) * view.height;
-    const { lat, lon } = unprojectPoint(convertToWorld(view, { x, y }));
+    const { lat, lon } = convertWorldToPosition(convertToWorld(view, { x, y }));
     coordinates[pixel] = getAxisCoordinate(axes.lons, lon);
     coordinates[length + pixel] = getAxisCoordinate(axes.lats, lat);
   }

@@ -15,7 +15,7 @@ import { formatHeight } from '@/units/length';
 import { formatSpeedValue, type SpeedUnit } from '@/units/speed';
 import { getWindComponents } from '@/weather/windComponents';
 
-import { unprojectPoint } from '../geometry/mercator';
+import { convertWorldToPosition } from '../geometry/mercator';
 import { WIND_ARROWS } from '../overlay/arrowStyles';
 import {
   createColorField,
@@ -134,7 +134,7 @@ export function createWeatherLayer(
   return {
     colorFields: [UNKNOWN_FIELD, ...createValueFields(), ...flagFields],
     getVelocity(world) {
-      const position = unprojectPoint(world);
+      const position = convertWorldToPosition(world);
       const wind = sampleWeather(grid, position, timeMs)?.wind;
       if (!wind || !containsPosition(SAMPLE_BOUNDS, position)) return null;
       const { u10Mps, v10Mps } = getWindComponents(wind.speedMps, wind.fromDeg);

@@ -30,11 +30,11 @@ export function projectLat(lat: number): number {
   return 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
 }
 
-export function projectPosition({ lat, lon }: Position): Point {
+export function convertPositionToWorld({ lat, lon }: Position): Point {
   return { x: projectLon(lon), y: projectLat(lat) };
 }
 
-export function unprojectPoint({ x, y }: Point): Position {
+export function convertWorldToPosition({ x, y }: Point): Position {
   return {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lon: (x - 0.5) * 360,
@@ -55,7 +55,7 @@ export function convertMetresToPixels(view: View, lengthM: number, lat: number):
 
 export function createView(camera: MapCamera, width: number, height: number): View {
   const scale = convertZoomToScale(camera.zoom);
-  const center = projectPosition(camera);
+  const center = convertPositionToWorld(camera);
   return {
     left: center.x - width / 2 / scale,
     top: center.y - height / 2 / scale,

@@ -9,7 +9,7 @@ import type { LandTest } from '../geometry/landMask';
 import {
   convertToScreen,
   convertToWorld,
-  projectPosition,
+  convertPositionToWorld,
   type Point,
   type View,
 } from '../geometry/mercator';
@@ -59,7 +59,8 @@ function getDotFrame({ screen }: SpotDot): ScreenRectangle {
 }
 
 function listMarkerFrames(state: PageState, view: View): ScreenRectangle[] {
-  const getScreen = (position: Position): Point => convertToScreen(view, projectPosition(position));
+  const getScreen = (position: Position): Point =>
+    convertToScreen(view, convertPositionToWorld(position));
   const frames = [state.tappedPoint, state.userPosition]
     .filter((position) => position !== null)
     .map((position) =>
@@ -141,7 +142,7 @@ export function createAnnotations(
       drawSpotDots(context, dots, view.zoom, palette);
       if (state.userPosition) drawUserPosition(context, view, state.userPosition, palette);
       if (state.tappedPoint) {
-        const screen = convertToScreen(view, projectPosition(state.tappedPoint));
+        const screen = convertToScreen(view, convertPositionToWorld(state.tappedPoint));
         drawTappedPoint(context, screen, palette);
       }
       renderLabels(labels, state.layers.fontScale);

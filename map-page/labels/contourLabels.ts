@@ -6,7 +6,7 @@ import {
   convertToScreen,
   convertZoomToScale,
   isOnScreen,
-  projectPosition,
+  convertPositionToWorld,
   type Point,
   type View,
 } from '../geometry/mercator';
@@ -77,7 +77,7 @@ export function createContourLabelSource(
     return contours.features.flatMap(({ geometry, properties }, lineIndex) => {
       const { depthM, isEstimated } = properties;
       if (isEstimated && depthM > SURVEY_CEILING_M) return [];
-      const line = geometry.coordinates.map(([lon, lat]) => projectPosition({ lat, lon }));
+      const line = geometry.coordinates.map(([lon, lat]) => convertPositionToWorld({ lat, lon }));
       const text = `${isEstimated ? '≈' : ''}${depthM} m`;
       return findLineAnchors(line, SPACING_PX / scale, LABEL_LENGTH_PX / scale)
         .filter(({ world }) => !isOnLand(world))

@@ -6,7 +6,7 @@ import {
   convertToScreen,
   convertToWorld,
   isOnScreen,
-  projectPosition,
+  convertPositionToWorld,
   type Point,
   type View,
 } from '../geometry/mercator';
@@ -40,7 +40,7 @@ export function listPlaceNameCandidates(
     .sort((a, b) => a.properties.rank - b.properties.rank)
     .flatMap(({ geometry, properties: { name, kind } }) => {
       const [lon, lat] = geometry.coordinates;
-      const screen = convertToScreen(view, projectPosition({ lat, lon }));
+      const screen = convertToScreen(view, convertPositionToWorld({ lat, lon }));
       if (!isOnScreen(view, screen)) return [];
       const content = { style: STYLE_BY_KIND[kind], text: name };
       const size = measureLabel(content);

@@ -1,7 +1,12 @@
 import type { WaterLayer } from '../field/waterLayer';
 import type { LandTest } from '../geometry/landMask';
 import { listLatticePoints } from '../geometry/lattice';
-import { convertToScreen, isOnScreen, unprojectPoint, type View } from '../geometry/mercator';
+import {
+  convertToScreen,
+  isOnScreen,
+  convertWorldToPosition,
+  type View,
+} from '../geometry/mercator';
 import { createCenteredRectangle } from '../geometry/rectangles';
 import { WIND_ARROWS } from '../overlay/arrowStyles';
 import type { LabelCandidate } from './labelLayout';
@@ -21,7 +26,7 @@ export function listReadoutCandidates(
   return listLatticePoints(view, SPACING_PX).flatMap((world) => {
     const screen = convertToScreen(view, world);
     if (!isOnScreen(view, screen) || isOnLand(world)) return [];
-    const text = layer.formatValue(unprojectPoint(world));
+    const text = layer.formatValue(convertWorldToPosition(world));
     if (text === null) return [];
     const { width, height } = measureLabel({ style: 'readout', text });
     const frames = [createCenteredRectangle(screen, width, height)];

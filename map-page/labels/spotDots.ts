@@ -4,7 +4,7 @@ import { SITES } from '@/prediction/sites';
 import {
   convertToScreen,
   isOnScreen,
-  projectPosition,
+  convertPositionToWorld,
   type Point,
   type View,
 } from '../geometry/mercator';
@@ -38,7 +38,7 @@ export function prepareSpots(spots: MapSpot[]): ProjectedSpot[] {
   return spots
     .map((spot) => ({ spot, priority: getPriority(spot) }))
     .sort((a, b) => a.priority - b.priority)
-    .map(({ spot }) => ({ ...spot, world: projectPosition(spot) }));
+    .map(({ spot }) => ({ ...spot, world: convertPositionToWorld(spot) }));
 }
 
 /** Lists the dots on the screen in order of priority, without those that an earlier dot crowds. */

@@ -5,7 +5,7 @@ import { clamp } from '../geometry/clamp';
 import {
   convertMetresToPixels,
   convertToScreen,
-  projectPosition,
+  convertPositionToWorld,
   type Point,
   type View,
 } from '../geometry/mercator';
@@ -100,7 +100,7 @@ export function drawUserPosition(
   position: MapUserPosition,
   palette: Palette,
 ): void {
-  const screen = convertToScreen(view, projectPosition(position));
+  const screen = convertToScreen(view, convertPositionToWorld(position));
   const accuracyPx = convertMetresToPixels(view, position.accuracyM ?? 0, position.lat);
   drawCircle(context, screen, Math.max(accuracyPx, 17), applyOpacity(palette.accent, 0.2));
   drawCircle(context, screen, 10, '#00000026');

@@ -8,8 +8,8 @@ import {
   convertToScreen,
   convertToWorld,
   createView,
-  projectPosition,
-  unprojectPoint,
+  convertPositionToWorld,
+  convertWorldToPosition,
 } from '../../map-page/geometry/mercator';
 import { cameraArbitrary, PHONE_VIEW, PROPERTY_OPTIONS } from './fixtures';
 
@@ -18,14 +18,16 @@ const HALF_SHEET = { padding: { top: 50, bottom: 422 }, controlFrames: [] };
 
 function getVisibleBounds(camera, width, height) {
   const view = createView(camera, width, height);
-  const { lat: north, lon: west } = unprojectPoint(convertToWorld(view, { x: 0, y: 0 }));
-  const { lat: south, lon: east } = unprojectPoint(convertToWorld(view, { x: width, y: height }));
+  const { lat: north, lon: west } = convertWorldToPosition(convertToWorld(view, { x: 0, y: 0 }));
+  const { lat: south, lon: east } = convertWorldToPosition(
+    convertToWorld(view, { x: width, y: height }),
+  );
   return { west, south, east, north };
 }
 
-const getPositionAt = (x, y) => unprojectPoint(convertToWorld(PHONE_VIEW, { x, y }));
+const getPositionAt = (x, y) => convertWorldToPosition(convertToWorld(PHONE_VIEW, { x, y }));
 const getScreenPoint = (camera, position) =>
-  convertToScreen(createView(camera, 390, 844), projectPosition(position));
+  convertToScreen(createView(camera, 390, 844), convertPositionToWorld(position));
 
 describe('constrainCamera', () => {
   test('never shows the edge of the data', () => {

@@ -6,8 +6,8 @@ import {
   convertToScreen,
   createView,
   isOnScreen,
-  projectPosition,
-  unprojectPoint,
+  convertPositionToWorld,
+  convertWorldToPosition,
 } from '../../map-page/geometry/mercator';
 import { cameraArbitrary, createBoxRing, PROPERTY_OPTIONS } from './fixtures';
 
@@ -16,14 +16,14 @@ const formatPoint = ({ x, y }) => `${x},${y}`;
 describe('Mercator projection', () => {
   test('matches the published Web Mercator coordinate of 45° N', () => {
     const halfWorldM = 20_037_508.34;
-    const { y } = projectPosition({ lat: 45, lon: 0 });
+    const { y } = convertPositionToWorld({ lat: 45, lon: 0 });
     expect((0.5 - y) * 2 * halfWorldM).toBeCloseTo(5_621_521.49, 1);
   });
 
   test('unprojects to the original position', () => {
     fc.assert(
       fc.property(cameraArbitrary, (position) => {
-        const { lat, lon } = unprojectPoint(projectPosition(position));
+        const { lat, lon } = convertWorldToPosition(convertPositionToWorld(position));
         expect(lat).toBeCloseTo(position.lat, 9);
         expect(lon).toBeCloseTo(position.lon, 9);
       }),
@@ -54,7 +54,7 @@ describe('land test', () => {
     ['the land side of a diagonal shore', 145.101, -38.3, true],
     ['the water side of a diagonal shore', 145.099, -38.3, false],
   ])('classifies %s', (_name, lon, lat, expected) => {
-    expect(isOnLand(projectPosition({ lat, lon }))).toBe(expected);
+    expect(isOnLand(convertPositionToWorld({ lat, lon }))).toBe(expected);
   });
 });
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { SITES } from '@/prediction/sites';
 
-import { convertToWorld, unprojectPoint } from '../../map-page/geometry/mercator';
+import { convertToWorld, convertWorldToPosition } from '../../map-page/geometry/mercator';
 import { doRectanglesOverlap, isRectangleInside } from '../../map-page/geometry/rectangles';
 import { findLineAnchors } from '../../map-page/labels/contourLabels';
 import { placeLabels } from '../../map-page/labels/labelLayout';
@@ -17,7 +17,7 @@ const createDot = (id, x, y) => ({ spot: { id, name: id }, screen: { x, y }, isS
 const createPill = (dot) => createPillCandidate(dot, '1.0', () => ({ width: 100, height: 24 }));
 
 function createSpot(id, x, y, overrides = {}) {
-  const position = unprojectPoint(convertToWorld(PHONE_VIEW, { x, y }));
+  const position = convertWorldToPosition(convertToWorld(PHONE_VIEW, { x, y }));
   return { id, name: id, kind: 'spot', isFollowed: false, ...position, ...overrides };
 }
 

@@ -1,6 +1,10 @@
 import { PNG } from 'pngjs';
 
-import { convertToScreen, createView, projectPosition } from '../../../map-page/geometry/mercator';
+import {
+  convertToScreen,
+  createView,
+  convertPositionToWorld,
+} from '../../../map-page/geometry/mercator';
 import { createLayersMessage, openMapPage, SITE_SPOTS } from '../../../scripts/preview/openMapPage';
 import { getBrowser } from './openApp';
 
@@ -21,7 +25,7 @@ export function openHeads(...messages) {
 }
 
 export function getScreenPoint(position) {
-  return convertToScreen(createView(HEADS_CAMERA, 390, 844), projectPosition(position));
+  return convertToScreen(createView(HEADS_CAMERA, 390, 844), convertPositionToWorld(position));
 }
 
 /** Returns a function that gives the RGB colour of a pixel of the page, without its labels. */
