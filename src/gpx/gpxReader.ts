@@ -19,6 +19,8 @@ type XmlNode = Partial<Record<'gpx' | 'wpt' | 'rte' | 'rtept' | 'name', XmlNode[
   '#text'?: string;
 };
 
+/** Hermes throws on a replacement with millions of matches, which cleaning a huge name would be. */
+const MAX_RAW_NAME_LENGTH = 1000;
 const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 /** Each line break between tags would cost the parser a text node. */
 const INDENTATION_PATTERN = />[\r\n]\s*</g;
@@ -39,10 +41,11 @@ const parser = new XMLParser({
 
 /** Returns the children of the root `gpx` element, or undefined when `text` is not GPX. */
 function parseGpxChildren(text: string): XmlNode[] | undefined {
-  // The parser alone accepts plain text and truncated files.
-  if (XMLValidator.validate(text) !== true) return undefined;
   try {
-    return (parser.parse(text) as XmlNode[]).find((node) => node.gpx)?.gpx;
+    const compactText = text.trim().replace(INDENTATION_PATTERN, '><');
+    const children = (parser.parse(compactText) as XmlNode[]).find((node) => node.gpx)?.gpx;
+    // The parser accepts truncated files. The validator has no depth limit, so it runs second.
+    return children && XMLValidator.validate(compactText) === true ? children : undefined;
   } catch {
     return undefined;
   }
@@ -61,7 +64,8 @@ function readCoordinate(attribute: string | undefined, maxDeg: number): number |
 
 function readName(pointNode: XmlNode): string {
   const nameChildren = (pointNode.wpt ?? pointNode.rtept)?.find((node) => node.name)?.name ?? [];
-  return truncateName(cleanName(nameChildren.map((node) => node['#text'] ?? '').join('')));
+  const text = nameChildren.map((node) => node['#text'] ?? '').join('');
+  return truncateName(cleanName(text.trim().slice(0, MAX_RAW_NAME_LENGTH)));
 }
 
 function readPoint(node: XmlNode, index: number): GpxPoint {
@@ -80,7 +84,7 @@ function readPoint(node: XmlNode, index: number): GpxPoint {
 export function readGpxPoints(bytes: Uint8Array): GpxPoint[] {
   checkGpxSize(bytes.length);
   const text = legacyHookDecode(bytes, getEncoding(bytes, { defaultEncoding: 'utf-8' }));
-  const gpxChildren = parseGpxChildren(text.trim().replace(INDENTATION_PATTERN, '><'));
+  const gpxChildren = parseGpxChildren(text);
   if (!gpxChildren) {
     throw new GpxError(
       'Not a readable GPX file.',

@@ -75,7 +75,12 @@ export function ImportSheet(): ReactElement {
       )}
       {step.status === 'reading' && <ReadingState file={step.file} />}
       {step.status === 'failed' && (
-        <EmptyState icon="alert" color="danger" title={step.message} message={step.advice}>
+        <EmptyState
+          icon="alert"
+          color="danger"
+          title={step.message.replace('. ', '.\n')}
+          message={step.advice}
+        >
           <ActionButton label="Choose another file" onPress={() => pickImportFile(services)} />
         </EmptyState>
       )}

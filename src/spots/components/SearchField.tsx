@@ -52,5 +52,12 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     borderRadius: RADII.pill,
   },
-  input: { ...TEXT_STYLES.body, flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, outlineWidth: 0 },
+  input: {
+    ...TEXT_STYLES.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });
