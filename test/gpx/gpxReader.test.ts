@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { GpxError, MAX_GPX_SIZE_BYTES } from '@/gpx/gpxLimits';
 import { readGpxPoints } from '@/gpx/gpxReader';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatCoordinate, parseCoordinate, parsePosition } from '@/units/coordinates';
 import { formatCount } from '@/units/count';

@@ -1,10 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { MAX_SPOT_COUNT } from '@/spots/spotStore';
 import { mapFocusStore } from '@/ui/mapFocusStore';
 
+import { createFakeImportedFile } from '../support/fakes/fakeFileImporter';
+import {
+  createGpx,
+  createWaypoint,
+  createWaypoints,
+  THREE_POINT_GPX,
+} from '../support/gpxFixtures';
+import { launchApp, renderApp, storeRecord } from '../support/renderApp';
+import { createSpot } from '../support/screenFixtures';
+import {
+  CONTENT_URI,
+  createServicesWithFile,
+  listRows,
+  mockLaunchUrl,
+  shareFile,
+  waitForReading,
+} from './importTestSupport';
 import {
   createSpots,
   failNextWrite,
@@ -13,143 +29,7 @@ import {
   pressButton,
   pressCheckbox,
   readStoredValue,
-} from '../spots/spotsTestSupport';
-import { createTestServices } from '../support/fakes/createTestServices';
-import { createFakeImportedFile } from '../support/fakes/fakeFileImporter';
-import {
-  createGpx,
-  createWaypoint,
-  createWaypoints,
-  THREE_POINT_GPX,
-} from '../support/gpxFixtures';
-import { advanceTimers, launchApp, renderApp, storeRecord } from '../support/renderApp';
-import { createSpot } from '../support/screenFixtures';
-
-// The router's testing library replaces the module.
-const ExpoLinking = jest.requireMock('expo-linking');
-
-const CONTENT_URI = 'content://com.whatsapp.provider.media/item/primary%3A8f41';
-const INCOMING_URLS = [
-  ['iOS "Open in"', 'file:///private/var/mobile/Documents/Inbox/Bay%20marks.gpx'],
-  ['a VIEW intent with no suffix', CONTENT_URI],
-  ['a SEND intent', 'bayturn://expo-sharing'],
-];
-
-function createServicesWithFile(file = createFakeImportedFile(THREE_POINT_GPX)) {
-  const services = createTestServices();
-  services.fileImporter.openIncomingFile.mockReturnValue(file);
-  return services;
-}
-
-async function waitForReading() {
-  await advanceTimers(100);
-}
-
-/** Makes the system report `url` at launch. Returns the location with which the router asks for it. */
-function mockLaunchUrl(url: string) {
-  jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(url);
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-  return null;
-}
-
-/** Delivers `url` to the running app's link listener. */
-async function deliverUrl(url = CONTENT_URI) {
-  const [, listener] = jest.mocked(ExpoLinking.addEventListener).mock.lastCall;
-  await act(async () => listener({ url }));
-}
-
-async function shareFile(content: string) {
-  const file = createFakeImportedFile(content);
-  const { app, services } = await renderApp('/', { services: createServicesWithFile(file) });
-  await deliverUrl();
-  await waitForReading();
-  return { app, services, file };
-}
-
-/** The label and state of each point, without "Select all". */
-function listRows() {
-  const rows = screen.getAllByRole('checkbox').slice(1);
-  return rows.map(({ props }) => [props.accessibilityLabel, props.accessibilityState.checked]);
-}
-
-beforeAll(() => {
-  jest.spyOn(ExpoLinking, 'addEventListener');
-});
-
-describe.each(INCOMING_URLS)('a file from %s', (_label, url) => {
-  test('is listed on a cold start', async () => {
-    const { services } = await renderApp(mockLaunchUrl(url), {
-      services: createServicesWithFile(),
-    });
-    await waitForReading();
-    expect(services.fileImporter.openIncomingFile.mock.calls).toEqual([[url]]);
-    expect(listRows()).toHaveLength(3);
-  });
-
-  test('is listed after the disclaimer is accepted', async () => {
-    await launchApp(mockLaunchUrl(url), createServicesWithFile());
-    await pressButton('I understand');
-    await waitForReading();
-    expect(listRows()).toHaveLength(3);
-  });
-});
-
-describe('arrival', () => {
-  test('a file that arrives while the disclaimer is shown waits for it', async () => {
-    await launchApp('/', createServicesWithFile());
-    await deliverUrl();
-    await pressButton('I understand');
-    await waitForReading();
-    expect(listRows()).toHaveLength(3);
-  });
-
-  test('the map is below the sheet of a cold start', async () => {
-    const { app } = await renderApp(mockLaunchUrl(CONTENT_URI), {
-      services: createServicesWithFile(),
-    });
-    await waitForReading();
-    await pressButton('Close');
-    expect(app.getPathname()).toBe('/');
-  });
-
-  test('a second file replaces the first', async () => {
-    const { services } = await shareFile(THREE_POINT_GPX);
-    const secondFile = createFakeImportedFile(createGpx(createWaypoint('Other')));
-    services.fileImporter.openIncomingFile.mockReturnValue(secondFile);
-    await deliverUrl();
-    await waitForReading();
-    expect(listRows()).toEqual([['Other', true]]);
-  });
-
-  test("the app's own links pass through", async () => {
-    const { app } = await renderApp();
-    await deliverUrl('bayturn://spots');
-    await advanceTimers();
-    expect(app.getPathname()).toBe('/spots');
-  });
-
-  test('a file from the picker is listed', async () => {
-    const { services } = await renderApp('/spots');
-    services.fileImporter.pickFile.mockResolvedValue(createFakeImportedFile(THREE_POINT_GPX));
-    await pressButton('Import a GPX file');
-    await waitForReading();
-    expect(listRows()).toHaveLength(3);
-  });
-
-  test('a cancelled picker leaves the Spots screen as it was', async () => {
-    const { app } = await renderApp('/spots');
-    await pressButton('Import a GPX file');
-    expect(app.getPathname()).toBe('/spots');
-  });
-
-  test('progress is shown before the file is read', async () => {
-    const file = createFakeImportedFile(THREE_POINT_GPX);
-    await renderApp('/', { services: createServicesWithFile(file) });
-    await deliverUrl();
-    expect(screen.getByText('Reading your file…')).toBeOnTheScreen();
-    expect(file.readBytes).not.toHaveBeenCalled();
-  });
-});
+} from './spotsTestSupport';
 
 describe('the list', () => {
   test('acceptance check 6: of 3 waypoints, the 2 in the bays are checked and imported', async () => {
