@@ -58,7 +58,7 @@ export function TimeSlider({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Map time"
       aria-valuetext={formatDateTime(timeMs)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
