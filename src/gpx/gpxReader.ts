@@ -22,8 +22,10 @@ type XmlNode = Partial<Record<'gpx' | 'wpt' | 'rte' | 'rtept' | 'name', XmlNode[
 /** Hermes throws on a replacement with millions of matches, which cleaning a huge name would be. */
 const MAX_RAW_NAME_LENGTH = 1000;
 const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-/** Each line break between tags would cost the parser a text node. */
 const INDENTATION_PATTERN = />[\r\n]\s*</g;
+/** Group 1 is a CDATA section, which is kept. The alternative is an unread, well-formed field. */
+const UNREAD_FIELD_PATTERN =
+  /(<!\[CDATA\[[^]*?(?:\]\]>|$))|<(ele|time|cmt|desc|sym|type)>[^<&]*<\/\2>/g;
 
 // The parser's defaults bound entity expansion and refuse nesting deeper than 100 elements.
 const parser = new XMLParser({
@@ -39,10 +41,15 @@ const parser = new XMLParser({
   stopNodes: ['gpx.trk', '*.extensions'],
 });
 
+/** Removes about half the nodes of a typical file, as both passes cost time for each node. */
+function removeUnreadNodes(text: string): string {
+  return text.trim().replace(INDENTATION_PATTERN, '><').replace(UNREAD_FIELD_PATTERN, '$1');
+}
+
 /** Returns the children of the root `gpx` element, or undefined when `text` is not GPX. */
 function parseGpxChildren(text: string): XmlNode[] | undefined {
   try {
-    const compactText = text.trim().replace(INDENTATION_PATTERN, '><');
+    const compactText = removeUnreadNodes(text);
     const children = (parser.parse(compactText) as XmlNode[]).find((node) => node.gpx)?.gpx;
     // The parser accepts truncated files. The validator has no depth limit, so it runs second.
     return children && XMLValidator.validate(compactText) === true ? children : undefined;

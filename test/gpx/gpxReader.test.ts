@@ -41,6 +41,7 @@ describe('names', () => {
 
   test.each([
     ['CDATA', '<![CDATA[Wall <north> &amp;]]>', 'Wall <north> &amp;'],
+    ['CDATA that holds a GPX field', '<![CDATA[<time>6 am</time>]]>', '<time>6 am</time>'],
     ['CDATA inside text', 'Eye <![CDATA[&]]> Reef', 'Eye & Reef'],
     ['named entities', 'Pope&apos;s &quot;Eye&quot; &amp; &lt;Reef&gt;', 'Pope\'s "Eye" & <Reef>'],
     ['character references', 'Pope&#39;s &#x1F41F;', "Pope's 🐟"],
@@ -85,6 +86,12 @@ describe('dialects', () => {
     [
       'prefixed elements',
       '<g:gpx xmlns:g="urn:g"><g:wpt lat="-38.29" lon="144.72"><g:name>Reef</g:name></g:wpt></g:gpx>',
+    ],
+    [
+      'the standard fields around the name',
+      createGpx(
+        `<wpt lat="-38.29" lon="144.72"><ele>-12</ele><time>2026-11-02T21:14:07Z</time><name>Reef</name><desc>Eye &amp; wall</desc><sym>Dive</sym></wpt>`,
+      ),
     ],
     ['padded and signed numbers', createGpx(createWaypoint('Reef', ' -38.290 ', '+144.72'))],
     [
@@ -144,6 +151,8 @@ describe('refusals', () => {
     ['plain text', 'Bait, ice, fuel'],
     ['another XML format', '<kml><wpt lat="1" lon="2"/></kml>'],
     ['an unclosed waypoint', createGpx(`<wpt lat="1" lon="2">${createWaypoint('Lost')}`)],
+    ['mismatched tags', createGpx('<wpt lat="1" lon="2"><ele>3</time></wpt>')],
+    ['100,000 unclosed CDATA sections', createGpx('<![CDATA['.repeat(100_000))],
     ['100,000 nested elements', createGpx('<a>'.repeat(100_000) + '</a>'.repeat(100_000))],
     [
       'an entity that expands to 90 MB',

@@ -17,8 +17,8 @@ import {
   resetImport,
   setImportStep,
 } from '../importStore';
+import { ImportOutcome } from './ImportOutcome';
 import { ImportReview } from './ImportReview';
-import { ImportSummary } from './ImportSummary';
 
 /** The second callback runs after the frame that follows the current commit has been drawn. */
 function waitForPaint(): Promise<void> {
@@ -85,7 +85,7 @@ export function ImportSheet(): ReactElement {
         </EmptyState>
       )}
       {step.status === 'imported' && (
-        <ImportSummary waypoints={step.waypoints} skippedCount={step.skippedCount} />
+        <ImportOutcome waypoints={step.waypoints} skippedCount={step.skippedCount} />
       )}
     </Sheet>
   );

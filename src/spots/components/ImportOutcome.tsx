@@ -8,7 +8,7 @@ import { focusMap } from '@/ui/mapFocusStore';
 import { closeSheet, returnToMap } from '@/ui/sheetNavigation';
 import { formatCount } from '@/units/count';
 
-interface ImportSummaryProps {
+interface ImportOutcomeProps {
   waypoints: GpxWaypoint[];
   skippedCount: number;
 }
@@ -27,7 +27,7 @@ function showOnMap(positions: Position[]): void {
   });
 }
 
-export function ImportSummary({ waypoints, skippedCount }: ImportSummaryProps): ReactElement {
+export function ImportOutcome({ waypoints, skippedCount }: ImportOutcomeProps): ReactElement {
   const mappedWaypoints = waypoints.filter(isInsideBays);
   return (
     <EmptyState
