@@ -3,7 +3,7 @@ import { focusMap } from '@/ui/mapFocusStore';
 
 import { getDrawnSegments, getPointBounds, type TrackPath } from './trackPath';
 
-export type MapTrackChange =
+type MapTrackChange =
   { type: 'replace' } | { type: 'append'; position: Position; isSegmentStart: boolean };
 
 /** Bounds the size of one message to the map page. Export always has every point. */

@@ -129,6 +129,12 @@ describe('Planner', () => {
     expect(screen.queryByText(/^Wind /)).toBeNull();
   });
 
+  test('a bank that dries says so', async () => {
+    mockTidalModel({ depthM: -1 });
+    await openSunday();
+    expect(screen.getByText(/^Dries · /)).toBeTruthy();
+  });
+
   test('a spot without data says so', async () => {
     await storeRecord('spots', [createSpot({ lat: -37 })]);
     await renderApp('/planner', { tier: 'currents' });
@@ -182,7 +188,7 @@ describe('window sheet', () => {
     const { services } = await renderApp(getLaterSlackUrl(), { tier: 'currents' });
     services.fileSharer.shareText.mockRejectedValue(new Error('No activity'));
     await pressControl('button', 'Share as text');
-    expect(screen.getByText(/could not be shared/)).toBeTruthy();
+    expect(screen.getByText('This window could not be shared. Please try again.')).toBeTruthy();
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatPointLine, parsePointLine } from '@/tracks/pointLines';
 import { isUsableFix } from '@/tracks/sampling';

@@ -1,6 +1,8 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getLabelLeft } from '@/detail/chartScale';
+import { findDrySpans } from '@/prediction/drying';
 import {
   getPredictionPoint,
   NO_CURRENT_DATA_MESSAGE,
@@ -33,10 +35,6 @@ interface ChartLaneProps {
   hasTimeLabels: boolean;
 }
 
-function getCentredLeft(centreX: number, elementWidth: number, width: number): number {
-  return Math.max(0, Math.min(width - elementWidth, centreX - elementWidth / 2));
-}
-
 function WindowButton({
   window,
   day,
@@ -57,7 +55,7 @@ function WindowButton({
       onPress={() => openSiteAtTime(window.target.id, window.timeMs)}
       style={[
         styles.windowButton,
-        { left: getCentredLeft((startX + endX) / 2, buttonWidth, width), width: buttonWidth },
+        { left: getLabelLeft((startX + endX) / 2, buttonWidth, width), width: buttonWidth },
       ]}
     />
   );
@@ -78,10 +76,12 @@ function NowMarker({ day }: { day: PlanDay }): ReactElement | null {
 }
 
 function formatLaneNote(point: PredictionPoint, windows: PlannedWindow[], day: PlanDay): string {
-  if (windows.length === 0) return 'No window';
+  const isDrying = findDrySpans(point, day.startTimeMs, day.endTimeMs).length > 0;
+  const prefix = isDrying ? 'Dries · ' : '';
+  if (windows.length === 0) return `${prefix}No window`;
   const [{ span }] = windows;
   const isAllDay = span.startTimeMs === day.startTimeMs && span.endTimeMs === day.endTimeMs;
-  return isAllDay ? 'Slow all day' : formatUncertainty(point.confidence);
+  return isAllDay ? 'Slow all day' : prefix + formatUncertainty(point.confidence);
 }
 
 /** One site's day. A press on a window opens that time, and elsewhere the site at noon. */
@@ -141,7 +141,7 @@ export const ChartLane = memo(function ChartLane({
                 style={[
                   styles.timeLabel,
                   {
-                    left: getCentredLeft(
+                    left: getLabelLeft(
                       getSpanFraction(day, timeMs) * width,
                       TIME_LABEL_WIDTH,
                       width,
