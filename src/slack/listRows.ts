@@ -4,20 +4,29 @@ export type SlackListRow =
   | { type: 'heading'; id: string; bay: Target['bay'] }
   | { type: 'target'; id: string; target: Target };
 
-/** Null is the section of spots. */
-const SECTION_BAYS = ['PP', 'WP', null] as const;
+/** Up to this many spots lead the list. More would bury the sites, so they follow them. */
+const MAX_LEADING_SPOT_COUNT = 5;
 
 function isListed(target: Target, isFollowedOnly: boolean): boolean {
   if (target.isHidden) return false;
   return target.isFollowed || (target.kind === 'site' && !isFollowedOnly);
 }
 
-/** The sites by bay, then the visible followed spots. Makes no prediction. */
+/** A null `bay` is the section of spots. */
+function createSection(targets: Target[], bay: Target['bay']): SlackListRow[] {
+  const rows = targets
+    .filter((target) => target.bay === bay)
+    .map((target): SlackListRow => ({ type: 'target', id: target.id, target }));
+  return rows.length > 0 ? [{ type: 'heading', id: `heading ${bay}`, bay }, ...rows] : [];
+}
+
+/** The sites by bay, and the visible followed spots. Makes no prediction. */
 export function createSlackListRows(targets: Target[], isFollowedOnly: boolean): SlackListRow[] {
-  return SECTION_BAYS.flatMap((bay): SlackListRow[] => {
-    const rows = targets
-      .filter((target) => target.bay === bay && isListed(target, isFollowedOnly))
-      .map((target): SlackListRow => ({ type: 'target', id: target.id, target }));
-    return rows.length > 0 ? [{ type: 'heading', id: `heading ${bay}`, bay }, ...rows] : [];
-  });
+  const listedTargets = targets.filter((target) => isListed(target, isFollowedOnly));
+  const siteRows = [...createSection(listedTargets, 'PP'), ...createSection(listedTargets, 'WP')];
+  const spotRows = createSection(listedTargets, null);
+  const spotCount = spotRows.length - 1;
+  return spotCount <= MAX_LEADING_SPOT_COUNT
+    ? [...spotRows, ...siteRows]
+    : [...siteRows, ...spotRows];
 }

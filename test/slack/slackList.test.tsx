@@ -82,10 +82,10 @@ test('the filter lists followed sites by bay, then visible followed spots', asyn
   await renderApp('/slack', FOLLOWED_ONLY);
   const titles = screen.getAllByText(/^(Port Phillip|Western Port|Your spots|.*(reef|Jetty).*)$/i);
   expect(titles.map((title) => title.props.children)).toEqual([
-    'Western Port',
-    'Cowes Jetty',
     'Your spots',
     'Reef A',
+    'Western Port',
+    'Cowes Jetty',
   ]);
 });
 

@@ -27,7 +27,7 @@ export function PrivacyScreen(): ReactElement {
         <ListRow
           icon="cloud-download"
           title="One download: the forecast"
-          subtitle="Every phone asks for the same grid over both bays, never for your position. The forecast host sees your internet address, as any website does."
+          subtitle="Every phone asks for the same grid over both bays, never for your position. The forecast host sees your internet address, as every website does."
         />
       </RowGroup>
     </Sheet>
