@@ -2,8 +2,9 @@
  * Renders every scene, light and dark, at each device size into build/screens/.
  * `--scene`, `--device` and `--appearance` each narrow the set by a regular expression.
  */
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import type { Browser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import { launchChromium } from './chromium';
 import { openPreview } from './preview/openPreview';
@@ -19,64 +20,70 @@ interface Device {
   textScale?: number;
 }
 
+interface Capture {
+  scene: Scene;
+  appearance: string;
+}
+
+/** A scene is opened once and resized. Scaled text cannot be undone, so it comes last. */
 const DEVICES: Device[] = [
-  { name: '320', width: 320, height: 568 },
   { name: '390', width: 390, height: 844 },
+  { name: '320', width: 320, height: 568 },
   { name: '430', width: 430, height: 932 },
   { name: 'tablet', width: 820, height: 1180 },
   { name: 'large-text', width: 390, height: 844, textScale: 2 },
 ];
 const APPEARANCES = ['light', 'dark'];
-const ANIMATION_DURATION_MS = 900;
+const REDRAW_DURATION_MS = 700;
 
-async function waitUntilSettled(page: Page): Promise<void> {
+const PATTERN_OPTION = { type: 'string', default: '' } as const;
+const { values: patterns } = parseArgs({
+  options: { scene: PATTERN_OPTION, device: PATTERN_OPTION, appearance: PATTERN_OPTION },
+});
+
+async function saveScreenshots(page: Page, { scene, appearance }: Capture): Promise<void> {
+  await scene.prepare?.(page);
   await page.getByRole('button').first().waitFor();
   await page.getByText('Drawing the bays').waitFor({ state: 'detached' });
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  for (const { name, width, height, textScale } of DEVICES) {
+    if (!name.match(patterns.device)) continue;
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(REDRAW_DURATION_MS);
+    if (textScale) await scaleText(page, textScale);
+    await page.screenshot({ path: `build/screens/${name}-${appearance}/${scene.name}.png` });
+  }
 }
 
-async function captureScene(
-  browser: Browser,
-  serverUrl: string,
-  scene: Scene,
-  { name, width, height, textScale }: Device,
-  appearance: string,
-): Promise<void> {
-  const { page } = await openPreview(browser, serverUrl, scene.route, {
-    width,
-    height,
-    deviceScaleFactor: 2,
-    records: scene.records,
-    parameters: { ...scene.parameters, appearance },
-  });
-  await scene.prepare?.(page);
-  await waitUntilSettled(page);
-  if (textScale) await scaleText(page, textScale);
-  const outputPath = `build/screens/${name}-${appearance}/${scene.name}.png`;
-  await page.screenshot({ path: outputPath });
-  await page.context().close();
-  console.log(outputPath);
+/** Takes captures from the shared `queue` until it is empty. */
+async function runWorker(serverUrl: string, queue: Capture[]): Promise<void> {
+  const browser = await launchChromium();
+  for (let capture = queue.shift(); capture; capture = queue.shift()) {
+    const { scene, appearance } = capture;
+    const { page } = await openPreview(browser, serverUrl, scene.route, {
+      deviceScaleFactor: 1.5,
+      records: scene.records,
+      parameters: { ...scene.parameters, appearance },
+    });
+    try {
+      await saveScreenshots(page, capture);
+      console.log(`${scene.name}, ${appearance}`);
+    } catch (error) {
+      console.error(`Scene ${scene.name} (${appearance}) failed: ${String(error)}`);
+      process.exitCode = 1;
+    }
+    await page.context().close();
+  }
+  await browser.close();
 }
 
 async function captureScreens(): Promise<void> {
-  const patternOption = { type: 'string', default: '' } as const;
-  const { values: patterns } = parseArgs({
-    options: { scene: patternOption, device: patternOption, appearance: patternOption },
-  });
+  const scenes = SCENES.filter(({ name }) => name.match(patterns.scene));
+  const appearances = APPEARANCES.filter((name) => name.match(patterns.appearance));
+  const queue = appearances.flatMap((appearance) => scenes.map((scene) => ({ scene, appearance })));
   const server = await startPreviewServer();
-  const browser = await launchChromium();
-  try {
-    for (const device of DEVICES.filter(({ name }) => name.match(patterns.device))) {
-      for (const appearance of APPEARANCES.filter((name) => name.match(patterns.appearance))) {
-        for (const scene of SCENES.filter(({ name }) => name.match(patterns.scene))) {
-          await captureScene(browser, server.url, scene, device, appearance);
-        }
-      }
-    }
-  } finally {
-    await browser.close();
-    server.stop();
-  }
+  const workerCount = Math.ceil(availableParallelism() / 2);
+  await Promise.all(Array.from({ length: workerCount }, () => runWorker(server.url, queue)));
+  server.stop();
 }
 
 void captureScreens();

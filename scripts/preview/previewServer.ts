@@ -19,7 +19,8 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => undefined };
 
   execSync('npm run -s build-map-page', { stdio: 'inherit' });
-  execSync(`npx expo export dev --platform web --output-dir "${OUTPUT_DIRECTORY}"`, {
+  execSync(`npx expo export --platform web --output-dir "${OUTPUT_DIRECTORY}"`, {
+    cwd: 'dev',
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
