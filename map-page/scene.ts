@@ -40,13 +40,15 @@ export function createScene(
   let hasAdvancedFlow = false;
 
   function getColorFieldFrame(): ColorFieldFrame {
-    renderedLayer = getWaterLayer(state);
+    const view = getView(map);
+    renderedLayer = getWaterLayer(state, view);
     const unknownColor = parseHexColor(UNKNOWN_WEATHER_CLASS.colors[state.layers.colorScheme]);
-    return { view: getView(map), fields: renderedLayer.colorFields, unknownColor };
+    return { view, fields: renderedLayer.colorFields, unknownColor };
   }
 
   function drawOverlays(): void {
-    const [view, waterLayer] = [getView(map), getWaterLayer(state)];
+    const view = getView(map);
+    const waterLayer = getWaterLayer(state, view);
     isStale = false;
     drawVectors(state, view, waterLayer, annotations.draw(state, view, waterLayer));
     hasAdvancedFlow = true;
@@ -54,7 +56,8 @@ export function createScene(
 
   function drawFrame(): void {
     isFrameRequested = false;
-    const waterLayer = getWaterLayer(state);
+    const view = getView(map);
+    const waterLayer = getWaterLayer(state, view);
     const haveColorsChanged =
       waterLayer !== renderedLayer &&
       waterLayer.colorFields.length + renderedLayer.colorFields.length > 0;
@@ -62,7 +65,7 @@ export function createScene(
     if (haveColorsChanged) map.redraw();
     if (isStale) drawOverlays();
     if (!isFlowAnimated(state, waterLayer)) return;
-    if (!hasAdvancedFlow) drawVectors(state, getView(map), waterLayer, []);
+    if (!hasAdvancedFlow) drawVectors(state, view, waterLayer, []);
     hasAdvancedFlow = false;
     requestFrame();
   }

@@ -1,5 +1,7 @@
 import type { CustomLayerInterface } from 'maplibre-gl';
 
+import { memoiseRecent } from '@/prediction/memoise';
+
 import type { View } from '../geometry/mercator';
 import { COLOR_TABLE_SIZE, type ColorField } from './colorField';
 import { FRAGMENT_SHADER, HATCH_PERIOD_PX, VERTEX_SHADER } from './colorFieldShaders';
@@ -34,8 +36,7 @@ export function createColorFieldLayer(getFrame: () => ColorFieldFrame): CustomLa
 
 function createRenderer(gl: WebGL2RenderingContext): (frame: ColorFieldFrame) => void {
   const program = createProgram(gl);
-  const getUniform = (name: string): WebGLUniformLocation | null =>
-    gl.getUniformLocation(program, name);
+  const getUniform = memoiseRecent(8, (name: string) => gl.getUniformLocation(program, name));
   const textures = SAMPLER_NAMES.map((name) =>
     // 32-bit float textures cannot be filtered without an extension.
     createTexture(gl, name === 'gridCoordinates' ? gl.NEAREST : gl.LINEAR),

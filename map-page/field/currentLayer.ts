@@ -3,6 +3,7 @@ import { getCurrent } from '@/prediction/current';
 import {
   sampleCurrentField,
   updateCurrentField,
+  type BayField,
   type CurrentField,
 } from '@/prediction/currentField';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
@@ -20,18 +21,19 @@ const VECTOR_STYLES: Record<CurrentMode, WaterLayer['vectorStyle']> = {
   flow: 'flow',
 };
 
-/** Updates `field` to `timeMs`. The layer reads it, so it is valid until the next update. */
+/** Updates the `visibleBays` of `field` to `timeMs`. The layer is valid until the next update. */
 export function createCurrentLayer(
   field: CurrentField,
+  visibleBays: BayField[],
   timeMs: number,
   { currentMode, speedUnit }: MapLayers,
 ): WaterLayer {
-  updateCurrentField(field, timeMs);
-  const coloredBays = currentMode === 'arrows' ? [] : field.bays;
+  updateCurrentField({ ...field, bays: visibleBays }, timeMs);
+  const coloredBays = currentMode === 'arrows' ? [] : visibleBays;
   return {
-    colorFields: coloredBays.map(({ eastMps, northMps }, bayIndex) =>
-      createNodeColorField(field.model, bayIndex, CURRENT_SCALE, (node) =>
-        Math.sqrt(eastMps[node] ** 2 + northMps[node] ** 2),
+    colorFields: coloredBays.map((bay) =>
+      createNodeColorField(field.model, field.bays.indexOf(bay), CURRENT_SCALE, (node) =>
+        Math.sqrt(bay.eastMps[node] ** 2 + bay.northMps[node] ** 2),
       ),
     ),
     getVelocity(world) {

@@ -1,7 +1,15 @@
 import { findAxisIndex } from '@/prediction/gridSearch';
 import type { GridAxes } from '@/prediction/tidalModel';
 
-import { convertToWorld, convertWorldToPosition, type View } from '../geometry/mercator';
+import {
+  convertPositionToWorld,
+  convertToScreen,
+  convertToWorld,
+  convertWorldToPosition,
+  type Point,
+  type View,
+} from '../geometry/mercator';
+import { doRectanglesOverlap } from '../geometry/rectangles';
 
 /** Returns the fractional index of `value` on an ascending axis, clamped to the axis. */
 export function getAxisCoordinate(axis: Float64Array, value: number): number {
@@ -32,4 +40,20 @@ export function createGridCoordinates(
     coordinates[length + pixel] = getAxisCoordinate(axes.lats, lat);
   }
   return coordinates;
+}
+
+/** Covers the arrows whose centres lie just off the screen. */
+const VIEW_MARGIN_PX = 50;
+
+export function isGridInView({ lons, lats }: GridAxes, view: View): boolean {
+  const getScreen = (lat: number, lon: number): Point =>
+    convertToScreen(view, convertPositionToWorld({ lat, lon }));
+  const topLeft = getScreen(lats[lats.length - 1], lons[0]);
+  const bottomRight = getScreen(lats[0], lons[lons.length - 1]);
+  const frame = { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y };
+  return doRectanglesOverlap(
+    frame,
+    { x: 0, y: 0, width: view.width, height: view.height },
+    VIEW_MARGIN_PX,
+  );
 }

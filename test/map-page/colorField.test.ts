@@ -3,7 +3,11 @@ import { CURRENT_SPEED_RAMP } from '@/map/protocol/legends';
 import { createColorField } from '../../map-page/field/colorField';
 import { parseHexColor, sampleRamp } from '../../map-page/field/colorRamp';
 import { createEdgeFade } from '../../map-page/field/edgeFade';
-import { createGridCoordinates, getAxisCoordinate } from '../../map-page/field/gridCoordinates';
+import {
+  createGridCoordinates,
+  getAxisCoordinate,
+  isGridInView,
+} from '../../map-page/field/gridCoordinates';
 import { PHONE_VIEW } from './fixtures';
 
 describe('sampleRamp', () => {
@@ -52,6 +56,15 @@ test.each([
   [9, 2],
 ])('value %d on an uneven axis has coordinate %d', (value, expected) => {
   expect(getAxisCoordinate(Float64Array.of(0, 1, 5), value)).toBe(expected);
+});
+
+test.each([
+  ['around the view', 144, 145, true],
+  ['partly in the view', 144.7, 145, true],
+  ['in the other bay', 145, 145.6, false],
+])('isGridInView classifies a grid %s', (_name, west, east, expected) => {
+  const axes = { lons: Float64Array.of(west, east), lats: Float64Array.of(-39, -38) };
+  expect(isGridInView(axes, PHONE_VIEW)).toBe(expected);
 });
 
 test('grid coordinates put the camera at the middle pixel and increase northwards', () => {
