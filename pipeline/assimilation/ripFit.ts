@@ -15,8 +15,8 @@ const STREAM_OFFSET_RAD = 9 * RADIANS_PER_DEGREE;
 
 /** Standard errors of the table's events, which weight the fit towards the slacks. */
 const SLACK_ERROR_MPS = 0.04;
-const PEAK_ERROR_MPS = 0.11;
-const PEAK_SLOPE_ERROR_MPS_PER_HOUR = 0.5;
+const PEAK_ERROR_MPS = 0.09;
+const PEAK_SLOPE_ERROR_MPS_PER_HOUR = 0.25;
 
 /** Standard error of the solver's terms: a floor, plus a share of the constituent's amplitude. */
 const PRIOR_ERROR_MPS = 0.015;

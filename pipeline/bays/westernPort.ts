@@ -45,7 +45,7 @@ export const WESTERN_PORT: BayConfiguration = {
   seed: { lon: 145.24, lat: -38.43 },
   approaches: [
     { lon: 145.075, lat: -38.49, radiusM: 7000 },
-    { lon: 145.38, lat: -38.545, radiusM: 3500 },
+    { lon: 145.385, lat: -38.547, radiusM: 3200 },
   ],
   maxDepthM: 40,
   stepS: 12,

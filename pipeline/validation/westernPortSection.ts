@@ -72,10 +72,18 @@ function measureFloodCirculation(model: TidalModel): ChartPoint[] {
   return circulation;
 }
 
+/** Interpolates the bearing at which the flood stops running clockwise; NaN if there is none. */
+function findDivideBearingDeg(circulation: ChartPoint[]): number {
+  const index = circulation.findIndex(([, flow]) => flow < 0);
+  if (index < 1) return NaN;
+  const [[bearingDeg, flow], [, nextFlow]] = circulation.slice(index - 1);
+  return bearingDeg + (BEARING_STEP_DEG * flow) / (flow - nextFlow);
+}
+
 /** Compares Western Port with the published facts that constrain its estimated depths. */
 export function validateWesternPort(model: TidalModel): ValidationSection {
   const circulation = measureFloodCirculation(model);
-  const divideBearingDeg = circulation.find(([, flow]) => flow < 0)?.[0] ?? NaN;
+  const divideBearingDeg = findDivideBearingDeg(circulation);
   const sanRemo = measurePeakSpeedsKn(requireSitePoint(model, 'san-remo-bridge'));
   const entrance = measurePeakSpeedsKn(requireSitePoint(model, 'western-entrance'));
   return {
