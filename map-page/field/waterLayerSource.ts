@@ -34,7 +34,7 @@ export function createWaterLayerSource(
       layer = createCurrentLayer(currentField, visibleBays, timeMs, layers);
     } else {
       weatherSources ??= createWeatherSources();
-      layer = createWeatherLayer(weatherSources, weatherGrid, timeMs, layers);
+      layer = createWeatherLayer(weatherSources, visibleBays, weatherGrid, timeMs, layers);
     }
     return layer;
   };

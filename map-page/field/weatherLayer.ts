@@ -1,5 +1,6 @@
 import type { MapLayers } from '@/map/protocol/messages';
 import { STORM_RISK_CLASSES } from '@/map/protocol/legends';
+import type { BayField } from '@/prediction/currentField';
 import { DRY_DEPTH_M } from '@/prediction/drying';
 import { BOTH_BAYS_BOUNDS, containsPosition, type Bounds } from '@/prediction/geometry';
 import { getGridPosition } from '@/prediction/gridSearch';
@@ -85,15 +86,21 @@ function formatCape(capeJPerKg: number | null): string {
   return capeJPerKg === null ? UNKNOWN_TEXT : STORM_RISK_CLASSES[getStormRisk(capeJPerKg)].label;
 }
 
-/** Updates the fields of `sources` to `timeMs`, and returns the weather layer of `layers`. */
+/** Updates the `visibleBays` of the conditions field to `timeMs`, and returns the weather layer of `layers`. */
 export function createWeatherLayer(
   { conditionsField, fetchTable }: WeatherSources,
+  visibleBays: BayField[],
   grid: WeatherGrid,
   timeMs: number,
   layers: MapLayers,
 ): WaterLayer {
-  updateConditionsField(conditionsField, grid, timeMs);
   const { currentField } = conditionsField;
+  const bayIndexes = visibleBays.map((bay) => currentField.bays.indexOf(bay));
+  const visibleField: ConditionsField = {
+    currentField: { ...currentField, bays: visibleBays },
+    bays: bayIndexes.map((bayIndex) => conditionsField.bays[bayIndex]),
+  };
+  updateConditionsField(visibleField, grid, timeMs);
 
   function createSampledField(
     scale: ColorScale,
@@ -115,16 +122,17 @@ export function createWeatherLayer(
       const scale = createStormScale(layers.colorScheme);
       return [createSampledField(scale, (sample) => sample?.capeJPerKg)];
     }
-    return currentField.bays.map((bay, bayIndex) => {
+    return bayIndexes.map((bayIndex) => {
+      const { waterDepthsM } = currentField.bays[bayIndex];
       const { waveHeightsM } = conditionsField.bays[bayIndex];
       return createNodeColorField(currentField.model, bayIndex, WAVE_SCALE, (node) =>
-        bay.waterDepthsM[node] <= DRY_DEPTH_M ? null : waveHeightsM[node],
+        waterDepthsM[node] <= DRY_DEPTH_M ? null : waveHeightsM[node],
       );
     });
   }
 
   const flagScale = createWindAgainstCurrentScale(layers.colorScheme);
-  const flagFields = currentField.bays.flatMap((_bay, bayIndex) => {
+  const flagFields = bayIndexes.flatMap((bayIndex) => {
     const flags = conditionsField.bays[bayIndex].windAgainstCurrentFlags;
     return flags.includes(1)
       ? createNodeColorField(currentField.model, bayIndex, flagScale, (node) => flags[node])
