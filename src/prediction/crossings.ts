@@ -10,7 +10,8 @@ import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 /**
  * Time at which a series that is monotonic between two whole minutes crosses `threshold`. It is at
- * or below the threshold at `insideMinute` and above it at `outsideMinute`.
+ * or below the threshold at `insideMinute` and above it at `outsideMinute`. The result is rounded to
+ * a second towards the inside, so that a span never includes a minute that is above the threshold.
  */
 function findCrossingTimeMs(
   { getValue, toMagnitude }: IndexedSeries,
@@ -29,7 +30,8 @@ function findCrossingTimeMs(
   const fraction =
     (toMagnitude(threshold) - insideMagnitude) / (toMagnitude(getValue(outside)) - insideMagnitude);
   const timeMs = (inside + (outside - inside) * fraction) * MINUTE_MS;
-  return Math.round(timeMs / SECOND_MS) * SECOND_MS;
+  const roundInwards = outside > inside ? Math.floor : Math.ceil;
+  return roundInwards(timeMs / SECOND_MS) * SECOND_MS;
 }
 
 /**

@@ -58,13 +58,10 @@ describe('the slack search', () => {
       fc.property(node, startTime, limit, (tide, startTimeMs, limitMps) => {
         const point = createSyntheticPoint(tide);
         const spans = findWindowSpans(point, startTimeMs, startTimeMs + DAY_MS, limitMps);
-        const edges = spans.flatMap((span) => [span.startTimeMs, span.endTimeMs]);
-        // An edge is rounded to the second, so it can land on the minute just outside.
         const mismatches = listMinutes(startTimeMs, startTimeMs + DAY_MS).filter(
           (timeMs) =>
-            !edges.includes(timeMs) &&
             spans.some((span) => timeMs >= span.startTimeMs && timeMs <= span.endTimeMs) !==
-              getCurrent(point, timeMs).speedMps <= limitMps,
+            getCurrent(point, timeMs).speedMps <= limitMps,
         );
         expect(mismatches).toEqual([]);
       }),

@@ -19,8 +19,8 @@ it('reports a position in the documented shape', () => {
         {
           time: '2027-03-10T03:00:00.000Z',
           type: 'floodToEbb',
-          windowStart: '2027-03-10T02:30:11.000Z',
-          windowEnd: '2027-03-10T03:29:49.000Z',
+          windowStart: '2027-03-10T02:30:12.000Z',
+          windowEnd: '2027-03-10T03:29:48.000Z',
         },
       ],
       peaks: [
