@@ -3,15 +3,14 @@ import { findDrySpans } from '@/prediction/drying';
 import { findPeaks, type Peak } from '@/prediction/peaks';
 import type { PredictionPoint } from '@/prediction/predictionPoint';
 import { findSlacks, type Slack } from '@/prediction/slacks';
-import { findWindowAt, findWindowSpans } from '@/prediction/slackWindows';
+import { findWindowAt, findWindowSpans, type SlackWindow } from '@/prediction/slackWindows';
 import type { TimeSpan } from '@/prediction/timeSpan';
-import type { WindowEdges } from '@/slack/roundWindow';
 import { MINUTE_MS } from '@/time/durations';
 
 const CURVE_STEP_MS = 10 * MINUTE_MS;
 
 /** A slack, or a window that holds none, such as the last minutes before a bank dries. */
-export type DayEvent = Slack | { timeMs: number; type: null; window: WindowEdges };
+export type DayEvent = Slack | { timeMs: number; type: null; window: SlackWindow };
 
 export interface DaySummary extends TimeSpan {
   curve: CurvePoint[];

@@ -2,15 +2,14 @@ import { findSpanEvent } from '@/detail/daySummary';
 import type { Position } from '@/prediction/geometry';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { findSlacks, type Slack } from '@/prediction/slacks';
-import { findWindowSpans } from '@/prediction/slackWindows';
+import { findWindowSpans, type SlackWindow } from '@/prediction/slackWindows';
 import type { TidalModel } from '@/prediction/tidalModel';
 import type { TimeSpan } from '@/prediction/timeSpan';
-import type { WindowEdges } from '@/slack/roundWindow';
 
 /** The part of one window that lies within a day. */
 export interface DaySpan extends TimeSpan {
   /** The whole window, which may cross midnight. */
-  edges: WindowEdges;
+  edges: SlackWindow;
   /**
    * The window's slacks within the day; a weak site has several. Failing those, its nearest slack
    * on a neighbouring day. Empty for a window without a slack, as when a bank dries.

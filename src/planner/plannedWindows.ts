@@ -1,6 +1,7 @@
 import type { Slack } from '@/prediction/slacks';
+import type { SlackWindow } from '@/prediction/slackWindows';
 import type { TimeSpan } from '@/prediction/timeSpan';
-import { getWindowDurationMs, type WindowEdges } from '@/slack/roundWindow';
+import { getWindowDurationMs } from '@/slack/roundWindow';
 import type { Target } from '@/spots/targets';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
@@ -22,7 +23,7 @@ export interface PlannedWindow {
   /** The part of the window within the day. */
   span: TimeSpan;
   /** The whole window. */
-  edges: WindowEdges;
+  edges: SlackWindow;
   /** The slack that best fits the filters. Null for a window without one. */
   slack: Slack | null;
   /** The window's slacks that pass the turn filter. */

@@ -1,7 +1,7 @@
 import { findNextPeak } from '@/prediction/peaks';
 import type { PredictionPoint } from '@/prediction/predictionPoint';
 import type { Slack } from '@/prediction/slacks';
-import type { WindowEdges } from '@/slack/roundWindow';
+import type { SlackWindow } from '@/prediction/slackWindows';
 import {
   formatConfidence,
   formatSlackType,
@@ -34,7 +34,7 @@ export function formatNextPeak({ point, slack, speedUnit }: WindowDetails): stri
 
 /** How much of a window is dark. Null for one that lies wholly in daylight. */
 export function formatDarkness(
-  { startTimeMs, endTimeMs }: WindowEdges,
+  { startTimeMs, endTimeMs }: SlackWindow,
   { sunriseTimeMs, sunsetTimeMs }: Daylight,
 ): string | null {
   const startMs = startTimeMs ?? -Infinity;

@@ -5,15 +5,12 @@ import { getFlowSeries, type PredictionPoint } from '@/prediction/predictionPoin
 import { subtractSpans, type TimeSpan } from '@/prediction/timeSpan';
 import { MINUTE_MS } from '@/time/durations';
 
-const SLOW_PERIOD_THRESHOLD_MS = 30 * MINUTE_MS;
 const SEARCH_REACH_MS = SEARCH_REACH_MIN * MINUTE_MS;
 
 /** An edge is null if the water stays under the limit for more than 12 hours on that side. */
 export interface SlackWindow {
   startTimeMs: number | null;
   endTimeMs: number | null;
-  /** Longer than 30 minutes. */
-  isSlowPeriod: boolean;
 }
 
 /** The window that holds a whole minute. Null if the water then is over the limit, or dry. */
@@ -31,10 +28,10 @@ export function findWindowAt(
   const exitAfterMs = findExitTimeMs(squaredSpeed, threshold, minute, 1);
   const dryBefore = findDrySpans(point, exitBeforeMs ?? timeMs - SEARCH_REACH_MS, timeMs);
   const dryAfter = findDrySpans(point, timeMs, exitAfterMs ?? timeMs + SEARCH_REACH_MS);
-  const startTimeMs = dryBefore[dryBefore.length - 1]?.endTimeMs ?? exitBeforeMs;
-  const endTimeMs = dryAfter[0]?.startTimeMs ?? exitAfterMs;
-  const durationMs = (endTimeMs ?? Infinity) - (startTimeMs ?? -Infinity);
-  return { startTimeMs, endTimeMs, isSlowPeriod: durationMs > SLOW_PERIOD_THRESHOLD_MS };
+  return {
+    startTimeMs: dryBefore[dryBefore.length - 1]?.endTimeMs ?? exitBeforeMs,
+    endTimeMs: dryAfter[0]?.startTimeMs ?? exitAfterMs,
+  };
 }
 
 export function containsTime(window: SlackWindow, timeMs: number): boolean {

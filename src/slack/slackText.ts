@@ -8,7 +8,7 @@ import { getCalendarDate } from '@/time/melbourneTime';
 import { formatCompassName } from '@/units/direction';
 import { convertKnotsToMps, formatSpeed, type SpeedUnit } from '@/units/speed';
 
-import { getWindowDurationMs, roundWindow, type WindowEdges } from './roundWindow';
+import { getWindowDurationMs, isSlowPeriod, roundWindow } from './roundWindow';
 
 export const NO_SLACK_MESSAGE = 'No slack in the next 48 h';
 
@@ -25,37 +25,36 @@ export function formatSlackType(type: SlackType): string {
   return SLACK_TYPE_NAMES[type];
 }
 
-/**
- * "6:01 – 6:24 pm". An edge on another day than `slackTimeMs` names its day. Without `slackTimeMs`,
- * the window's first edge sets the day.
- */
-export function formatWindowRange(window: WindowEdges, slackTimeMs?: number): string {
+/** "6:01 – 6:24 pm". An edge on another day than `referenceTimeMs` names its day. */
+export function formatWindowRange(window: SlackWindow, referenceTimeMs: number): string {
   const { startTimeMs, endTimeMs } = roundWindow(window);
   const firstEdgeMs = startTimeMs ?? endTimeMs;
   if (firstEdgeMs === null) return 'Under your limit all day';
 
-  const referenceMs = slackTimeMs ?? firstEdgeMs;
-  const firstEdgeText = formatTimeWithDay(firstEdgeMs, referenceMs);
+  const firstEdgeText = formatTimeWithDay(firstEdgeMs, referenceTimeMs);
   if (startTimeMs === null) return `Until ${firstEdgeText}`;
   if (endTimeMs === null) return `From ${firstEdgeText}`;
 
-  const date = getCalendarDate(referenceMs);
+  const date = getCalendarDate(referenceTimeMs);
   return getCalendarDate(startTimeMs) === date && getCalendarDate(endTimeMs) === date
     ? formatTimeRange(startTimeMs, endTimeMs)
-    : `${firstEdgeText} – ${formatTimeWithDay(endTimeMs, referenceMs)}`;
+    : `${firstEdgeText} – ${formatTimeWithDay(endTimeMs, referenceTimeMs)}`;
 }
 
 /** "Window 6:01 – 6:24 pm", "Slow period 5:42 – 6:27 pm", or why the slack has no such range. */
 export function formatSlackWindow({ window, timeMs }: Slack): string {
   if (!window) return 'No window · stays over your limit';
+  // Not "all day": the search reaches 12 hours from the slack, which need not be at noon.
+  if (window.startTimeMs === null && window.endTimeMs === null) {
+    return 'Under your limit 12 h either side';
+  }
   const range = formatWindowRange(window, timeMs);
-  if (window.startTimeMs === null && window.endTimeMs === null) return range;
-  const name = window.isSlowPeriod ? 'Slow period' : 'Window';
+  const name = isSlowPeriod(window) ? 'Slow period' : 'Window';
   return `${name} ${range.replace(/^(From|Until)/, (word) => word.toLowerCase())}`;
 }
 
 /** "23 min", "Over 12 h" or "Under 1 min". */
-export function formatWindowDuration(window: WindowEdges): string {
+export function formatWindowDuration(window: SlackWindow): string {
   const durationMs = getWindowDurationMs(window);
   if (durationMs === Infinity) return 'Over 12 h';
   return durationMs < MINUTE_MS ? 'Under 1 min' : formatDuration(durationMs);

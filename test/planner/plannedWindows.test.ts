@@ -17,12 +17,11 @@ function getTimeMs(timeOfDay) {
 /** `turns` maps each slack's time of day to its type. */
 function createSpan(start, end, turns = {}) {
   const span = { startTimeMs: getTimeMs(start), endTimeMs: getTimeMs(end) };
-  const window = { ...span, isSlowPeriod: false };
   const slacks = Object.entries(turns).map(([time, type]) => ({
     timeMs: getTimeMs(time),
     type,
     speedMps: 0,
-    window,
+    window: span,
   }));
   return { ...span, edges: span, slacks };
 }

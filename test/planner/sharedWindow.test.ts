@@ -14,7 +14,6 @@ const SLACK = {
   window: {
     startTimeMs: Date.parse('2027-01-09T17:32:20+11:00'),
     endTimeMs: Date.parse('2027-01-09T18:22:40+11:00'),
-    isSlowPeriod: true,
   },
 };
 const DETAILS = {

@@ -96,7 +96,7 @@ test('a spot on land gets no prediction from nearby water', async () => {
 });
 
 test.each([
-  ['Under your limit all day', { east: { M2: [0.1, 0] } }],
+  ['Under your limit 12 h either side', { east: { M2: [0.1, 0] } }],
   ['No window · stays over your limit', { north: { M2: [0.6, 90] } }],
   ['No slack in the next 48 h', { east: { mean: 1, M2: [0.3, 0] } }],
   ['Lull · eases, does not turn', { east: { mean: 0.6, M2: [0.5, 0] } }],

@@ -20,8 +20,8 @@ function parseTime(time, day = '09') {
   return Date.parse(`2027-01-${day}T${time}+11:00`);
 }
 
-function createSlack(timeMs, startTimeMs, endTimeMs, isSlowPeriod = false) {
-  const window = { startTimeMs, endTimeMs, isSlowPeriod };
+function createSlack(timeMs, startTimeMs, endTimeMs) {
+  const window = { startTimeMs, endTimeMs };
   return { timeMs, type: 'ebbToFlood' as const, speedMps: 0, window };
 }
 
@@ -61,8 +61,13 @@ test.each([
 test.each([
   ['Window 6:01 – 6:24 pm', SLACK],
   [
+    'Window 6:00 – 6:30 pm',
+    createSlack(SLACK.timeMs, parseTime('17:59:10'), parseTime('18:30:50')),
+  ],
+  ['Slow period 6:00 – 6:31 pm', createSlack(SLACK.timeMs, parseTime('18:00'), parseTime('18:31'))],
+  [
     'Slow period 11:18 am – 12:14 pm',
-    createSlack(parseTime('11:46'), parseTime('11:18'), parseTime('12:14'), true),
+    createSlack(parseTime('11:46'), parseTime('11:18'), parseTime('12:14')),
   ],
   [
     'Window 11:45 pm – Sun 12:05 am',
@@ -72,9 +77,9 @@ test.each([
     'Window Sat 11:55 pm – 12:15 am',
     createSlack(parseTime('00:05', '10'), parseTime('23:55'), parseTime('00:15', '10')),
   ],
-  ['Slow period from 5:42 pm', createSlack(parseTime('18:12'), parseTime('17:42'), null, true)],
-  ['Slow period until 7:00 pm', createSlack(parseTime('18:12'), null, parseTime('19:00'), true)],
-  ['Under your limit all day', createSlack(parseTime('18:12'), null, null, true)],
+  ['Slow period from 5:42 pm', createSlack(parseTime('18:12'), parseTime('17:42'), null)],
+  ['Slow period until 7:00 pm', createSlack(parseTime('18:12'), null, parseTime('19:00'))],
+  ['Under your limit 12 h either side', createSlack(parseTime('18:12'), null, null)],
   ['No window · stays over your limit', { ...SLACK, window: null }],
 ])('formatSlackWindow gives "%s"', (expected, slack) => {
   expect(formatSlackWindow(slack)).toBe(expected);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isUncertaintyLongerThanWindow, type SlackConfidence } from '@/prediction/confidence';
-import type { WindowEdges } from '@/slack/roundWindow';
+import type { SlackWindow } from '@/prediction/slackWindows';
 import { formatWindowDuration } from '@/slack/slackText';
 import type { Daylight } from '@/time/daylight';
 import { Badge } from '@/ui/Badge';
@@ -10,7 +10,7 @@ import { Badge } from '@/ui/Badge';
 import { formatDarkness } from '../windowText';
 
 interface WindowBadgesProps {
-  edges: WindowEdges;
+  edges: SlackWindow;
   daylight: Daylight;
   confidence: SlackConfidence;
 }
