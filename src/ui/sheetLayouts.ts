@@ -19,7 +19,11 @@ const SHEET_LAYOUTS: Record<string, SheetLayout> = {
   'track/[id]': MAP_SHEET,
 };
 
-/** Every route but the map is a sheet. Returns null for the map. */
-export function getSheetLayout(routeName: string): SheetLayout | null {
-  return routeName === 'index' ? null : (SHEET_LAYOUTS[routeName] ?? FULL_SHEET);
+/**
+ * Every route but the map is a sheet. Returns null for the map, whose `stackIndex` is 0. A sheet
+ * over another sheet is full height, or the one below would stay visible and take input.
+ */
+export function getSheetLayout(routeName: string, stackIndex: number): SheetLayout | null {
+  if (routeName === 'index') return null;
+  return stackIndex > 1 ? FULL_SHEET : (SHEET_LAYOUTS[routeName] ?? FULL_SHEET);
 }

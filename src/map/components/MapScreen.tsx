@@ -1,4 +1,5 @@
 import { useSegments } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +26,8 @@ export function MapScreen(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isInForeground = useIsInForeground();
-  const sheetLayout = getSheetLayout(useSegments().join('/') || 'index');
+  const topStackIndex = useNavigationState(({ index }) => index);
+  const sheetLayout = getSheetLayout(useSegments().join('/') || 'index', topStackIndex);
   const { viewport, handleTopLayout, handleCardLayout } = useMapViewport(sheetLayout);
   const { hostRef, status, readyCount, restartCount, sendMessage, receiveText, restartPage } =
     useMapPage();

@@ -8,10 +8,21 @@ import {
 import { type ReactElement, useEffect } from 'react';
 
 import { useServices } from '@/services/services';
+import type { SheetLayout } from '@/services/sheetHost';
 import { getSheetLayout } from '@/ui/sheetLayouts';
 import { RADII, useAppColorScheme, usePalette } from '@/ui/theme';
 
 import { startAppTasks } from '../startAppTasks';
+
+interface ScreenContext {
+  route: { key: string; name: string };
+  navigation: { getState(): { routes: { key: string }[] } };
+}
+
+function getScreenLayout({ route, navigation }: ScreenContext): SheetLayout | null {
+  const stackIndex = navigation.getState().routes.findIndex(({ key }) => key === route.key);
+  return getSheetLayout(route.name, stackIndex);
+}
 
 export function AppNavigator(): ReactElement {
   const services = useServices();
@@ -21,8 +32,8 @@ export function AppNavigator(): ReactElement {
 
   useEffect(() => startAppTasks(services), [services]);
 
-  function getScreenOptions(routeName: string): NativeStackNavigationOptions {
-    const layout = getSheetLayout(routeName);
+  function getScreenOptions(context: ScreenContext): NativeStackNavigationOptions {
+    const layout = getScreenLayout(context);
     if (!layout) return { headerShown: false };
     return {
       headerShown: false,
@@ -39,9 +50,9 @@ export function AppNavigator(): ReactElement {
   return (
     <ThemeProvider value={colorScheme === 'dark' ? DarkTheme : DefaultTheme}>
       <Stack
-        screenOptions={({ route }) => getScreenOptions(route.name)}
-        screenLayout={({ route, children }) => {
-          const layout = getSheetLayout(route.name);
+        screenOptions={getScreenOptions}
+        screenLayout={({ children, ...context }) => {
+          const layout = getScreenLayout(context);
           return layout ? <Frame layout={layout}>{children}</Frame> : children;
         }}
       />
