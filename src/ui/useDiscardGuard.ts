@@ -8,7 +8,7 @@ import { useServices } from '@/services/services';
 interface DiscardGuardOptions {
   hasChanges: boolean;
   /** Opens the sheet again with its unsaved values, after Android has dismissed it. */
-  reopenSheet?(): void;
+  reopenSheet(): void;
 }
 
 /**
@@ -45,7 +45,7 @@ export function useDiscardGuard({
       navigation.dispatch(action);
     } else if (isAlreadyDismissed(action)) {
       navigation.dispatch(action);
-      if (reopenSheet && !(await confirmDiscard())) reopenSheet();
+      if (!(await confirmDiscard())) reopenSheet();
     } else if (await confirmDiscard()) {
       navigation.dispatch(action);
     }

@@ -8,16 +8,21 @@ import { TextField } from '@/ui/TextField';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { saveTrackName, type Track } from '../trackStore';
+import { reopenTrackRename } from '../unsavedName';
 
 interface TrackNameFormProps {
   track: Track;
+  initialText: string;
   onClose(): void;
 }
 
-export function TrackNameForm({ track, onClose }: TrackNameFormProps): ReactElement {
-  const [text, setText] = useState(track.name);
+export function TrackNameForm({ track, initialText, onClose }: TrackNameFormProps): ReactElement {
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
-  useDiscardGuard({ hasChanges: text !== track.name });
+  useDiscardGuard({
+    hasChanges: text !== track.name,
+    reopenSheet: () => reopenTrackRename(track.id, text),
+  });
 
   async function handleSave(): Promise<void> {
     const name = cleanName(text);

@@ -16,6 +16,7 @@ import { formatDistance } from '@/units/length';
 
 import { type Track, tracksRecord } from '../trackStore';
 import { formatTrackDuration } from '../trackText';
+import { getUnsavedName } from '../unsavedName';
 import { useViewedTrackPath } from '../useViewedTrackPath';
 import { TrackActions } from './TrackActions';
 import { TrackNameForm } from './TrackNameForm';
@@ -28,7 +29,9 @@ function openTrackList(): void {
 function TrackSheet({ track }: { track: Track }): ReactElement {
   const nowMs = useNowMs();
   const [pathState, retryRead] = useViewedTrackPath(track.id);
-  const [isRenaming, setIsRenaming] = useState(false);
+  const { resume } = useLocalSearchParams<{ resume?: string }>();
+  // The initial text of the name form, or null while the form is closed.
+  const [formText, setFormText] = useState(() => getUnsavedName(resume));
   const { name, startTimeMs, distanceM, durationMs } = track;
   const gapCount =
     pathState.status === 'ready'
@@ -41,8 +44,8 @@ function TrackSheet({ track }: { track: Track }): ReactElement {
       subtitle={formatDateTime(startTimeMs, nowMs)}
       actions={<IconButton icon="list" label="All tracks" onPress={openTrackList} />}
     >
-      {isRenaming ? (
-        <TrackNameForm track={track} onClose={() => setIsRenaming(false)} />
+      {formText !== null ? (
+        <TrackNameForm track={track} initialText={formText} onClose={() => setFormText(null)} />
       ) : (
         <>
           <Card isPadded style={styles.statistics}>
@@ -60,7 +63,7 @@ function TrackSheet({ track }: { track: Track }): ReactElement {
               action={{ label: 'Try again', onPress: retryRead }}
             />
           )}
-          <TrackActions track={track} pathState={pathState} onRename={() => setIsRenaming(true)} />
+          <TrackActions track={track} pathState={pathState} onRename={() => setFormText(name)} />
           {gapCount > 0 && (
             <Callout
               message={`This track has ${formatCount(gapCount, 'gap')} with no GPS position. Distance covered in a gap is not counted.`}
