@@ -22,6 +22,7 @@ export const announcedEpisodesRecord = createStoredRecord<AnnouncedEpisode[]>({
   ),
   defaultValue: [],
   label: 'wind alert history',
+  isDisposable: true,
 });
 
 /** Keeps the episodes shown by `nowMs`, and replaces the others with those of `scheduledAlerts`. */

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { proxy, ref } from 'valtio';
 import { z } from 'zod';
 
+import { omitInvalidMembers } from './omitInvalidMembers';
 import { dismissStorageFault, reportStorageFault } from './storageFaultStore';
 import { createTaskQueue } from './taskQueue';
 
@@ -12,9 +13,14 @@ interface StoredRecordOptions<Value> {
   defaultValue: Value;
   /** The user's name for the content, as in "Your spots could not be saved". */
   label: string;
+  /** For a value that the app can recreate: it gets no backup, and its faults are not reported. */
+  isDisposable?: boolean;
 }
 
 type Update<Value> = (value: Value) => Value;
+
+/** `unread`: no read has succeeded yet. `invalid`: the text failed validation, wholly or in part. */
+type EntryStatus = 'unread' | 'invalid' | 'valid';
 
 export interface StoredRecord<Value> {
   /** A Valtio proxy. `value` is immutable and is replaced whole. */
@@ -26,58 +32,79 @@ export interface StoredRecord<Value> {
   apply(update: Update<Value>): Promise<boolean>;
 }
 
-/** One versioned, validated AsyncStorage entry. Every failure is reported to the user. */
+/** One versioned, validated AsyncStorage entry. Failures are reported to the user. */
 export function createStoredRecord<Value extends object>({
   key,
   version,
   schema,
   defaultValue,
   label,
+  isDisposable = false,
 }: StoredRecordOptions<Value>): StoredRecord<Value> {
-  const envelopeSchema = z.object({ version: z.literal(version), value: schema });
-  const readFaultMessage = `Your ${label} could not be read. The saved copy has been kept.`;
+  const envelopeSchema = z.object({ version: z.literal(version), value: z.unknown() });
   const writeFaultMessage = `Your ${label} could not be saved. Free some space on your phone and try again.`;
   const state = proxy<{ value: Value }>({ value: ref(defaultValue) });
-  let hasUnreadEntry = true;
   const enqueue = createTaskQueue();
+  let entryStatus: EntryStatus = 'unread';
+  /** The updates that `apply` has published while `entryStatus` is `unread`. */
+  let unmergedUpdates: Update<Value>[] = [];
 
   function publish(value: Value): void {
     state.value = ref(value);
   }
 
-  /** Resolves to null when the entry cannot be read or is invalid. */
+  function reportFault(message: string): void {
+    if (!isDisposable) reportStorageFault(message);
+  }
+
+  /** Returns the valid part of the value in `text`. Throws when no part is usable. */
+  function parseEntry(text: string): Value {
+    entryStatus = 'invalid';
+    const { value } = envelopeSchema.parse(JSON.parse(text));
+    const result = schema.safeParse(value);
+    if (!result.success) return schema.parse(omitInvalidMembers(value, result.error, defaultValue));
+    entryStatus = 'valid';
+    return result.data;
+  }
+
+  /** Updates `entryStatus`. Resolves to null when no part of the entry can be read. */
   async function readEntry(): Promise<Value | null> {
+    entryStatus = 'unread';
     try {
       const text = await AsyncStorage.getItem(key);
-      const value = text === null ? defaultValue : envelopeSchema.parse(JSON.parse(text)).value;
-      hasUnreadEntry = false;
-      return value;
+      if (text !== null) return parseEntry(text);
+      entryStatus = 'valid';
+      return defaultValue;
     } catch {
-      hasUnreadEntry = true;
       return null;
     }
   }
 
-  /** A read that failed at launch may succeed later, and an update must then build on it. */
-  async function rereadUnreadEntry(): Promise<Value | null> {
-    return hasUnreadEntry ? readEntry() : null;
+  /** A read that failed at launch may succeed later, and the updates must then build on it. */
+  async function mergeUnreadEntry(): Promise<void> {
+    if (entryStatus !== 'unread') return;
+    const storedValue = await readEntry();
+    if (!storedValue) return;
+    publish(unmergedUpdates.reduce<Value>((value, update) => update(value), storedValue));
+    unmergedUpdates = [];
   }
 
-  /** Copies an entry that was never read to its own key. Throws if the copy cannot be made. */
-  async function preserveUnreadEntry(): Promise<void> {
+  /** Copies the entry to its own key. Throws if the copy cannot be made. */
+  async function backUpEntry(): Promise<void> {
     const text = await AsyncStorage.getItem(key);
     if (text !== null) await AsyncStorage.setItem(`${key}.unread.${Date.now()}`, text);
-    hasUnreadEntry = false;
+    entryStatus = 'valid';
   }
 
   async function writeEntry(value: Value): Promise<boolean> {
     try {
-      if (hasUnreadEntry) await preserveUnreadEntry();
+      if (entryStatus !== 'valid' && !isDisposable) await backUpEntry();
       await AsyncStorage.setItem(key, JSON.stringify({ version, value }));
+      entryStatus = 'valid';
       dismissStorageFault(writeFaultMessage);
       return true;
     } catch {
-      reportStorageFault(writeFaultMessage);
+      reportFault(writeFaultMessage);
       return false;
     }
   }
@@ -87,13 +114,15 @@ export function createStoredRecord<Value extends object>({
     load: () =>
       enqueue(async () => {
         const storedValue = await readEntry();
+        unmergedUpdates = [];
         publish(storedValue ?? defaultValue);
-        if (!storedValue) reportStorageFault(readFaultMessage);
+        if (entryStatus === 'valid') return;
+        const subject = storedValue ? `Some of your ${label}` : `Your ${label}`;
+        reportFault(`${subject} could not be read. The saved copy has been kept.`);
       }),
     save: (update) =>
       enqueue(async () => {
-        const recoveredValue = await rereadUnreadEntry();
-        if (recoveredValue) publish(recoveredValue);
+        await mergeUnreadEntry();
         const value = update(state.value);
         const isWritten = await writeEntry(value);
         if (isWritten) publish(value);
@@ -101,9 +130,9 @@ export function createStoredRecord<Value extends object>({
       }),
     apply: (update) => {
       publish(update(state.value));
+      if (entryStatus === 'unread') unmergedUpdates.push(update);
       return enqueue(async () => {
-        const recoveredValue = await rereadUnreadEntry();
-        if (recoveredValue) publish(update(recoveredValue));
+        await mergeUnreadEntry();
         return writeEntry(state.value);
       });
     },

@@ -27,7 +27,7 @@ export const tracksRecord = createStoredRecord<Track[]>({
   version: 1,
   schema: z.array(trackSchema),
   defaultValue: [],
-  label: 'list of tracks',
+  label: 'track details',
 });
 
 const NEARBY_SITE_DISTANCE_M = 4000;

@@ -6,13 +6,14 @@ import { createStoredRecord } from '@/storage/storedRecord';
 
 const VALID_TEXT = JSON.stringify({ version: 1, value: ['stored'] });
 
-async function loadRecord() {
+async function loadRecord(options = {}) {
   const record = createStoredRecord({
     key: 'names',
     version: 1,
     schema: z.array(z.string()),
     defaultValue: [],
     label: 'names',
+    ...options,
   });
   await record.load();
   return record;
@@ -68,6 +69,44 @@ test.each(['save', 'apply'])('%s builds on an entry whose first read failed', as
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('EIO'));
   await (await loadRecord())[method](appendName('b'));
   expect((await loadRecord()).state.value).toEqual(['stored', 'b']);
+});
+
+test('overlapping applies all build on an entry whose first read failed', async () => {
+  await AsyncStorage.setItem('names', VALID_TEXT);
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('EIO'));
+  const record = await loadRecord();
+  await Promise.all([record.apply(appendName('a')), record.apply(appendName('b'))]);
+  expect((await loadRecord()).state.value).toEqual(['stored', 'a', 'b']);
+});
+
+describe('an invalid member', () => {
+  test('of an array does not hide the other elements', async () => {
+    await AsyncStorage.setItem('names', '{"version":1,"value":["a",7,"c"]}');
+    expect((await loadRecord()).state.value).toEqual(['a', 'c']);
+  });
+
+  test('of an object takes its default value', async () => {
+    await AsyncStorage.setItem('names', '{"version":1,"value":{"first":"a","second":7}}');
+    const record = await loadRecord({
+      schema: z.object({ first: z.string(), second: z.string() }),
+      defaultValue: { first: 'default', second: 'default' },
+    });
+    expect(record.state.value).toEqual({ first: 'a', second: 'default' });
+  });
+});
+
+describe('a disposable record', () => {
+  test('replaces an invalid entry without a backup', async () => {
+    await AsyncStorage.setItem('names', '{"version":1,"val');
+    await (await loadRecord({ isDisposable: true })).save(appendName('a'));
+    expect(await AsyncStorage.getAllKeys()).toEqual(['names']);
+  });
+
+  test('does not report a failed write', async () => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('ENOSPC'));
+    await (await loadRecord({ isDisposable: true })).save(appendName('a'));
+    expect(storageFaultStore.messages).toEqual([]);
+  });
 });
 
 describe('when a write fails', () => {
