@@ -110,6 +110,10 @@ describe('iOS', () => {
     expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
   });
 
+  test('includes spots and settings in device backups', () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
   test('runs in the background only for location', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['location']);
   });
