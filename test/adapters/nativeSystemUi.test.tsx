@@ -1,6 +1,6 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
-import { render } from '@testing-library/react-native';
-import { Alert } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Alert, Platform, StyleSheet } from 'react-native';
 
 import { NativeDatePicker } from '@/adapters/NativeDatePicker';
 import { nativeSystemUi } from '@/adapters/nativeSystemUi';
@@ -53,5 +53,24 @@ describe('NativeDatePicker', () => {
     const { onChange, pickerProps } = renderPicker(mode, value);
     pickerProps.onValueChange({}, new Date(2027, 9, 3, 18, 45));
     expect(onChange).toHaveBeenCalledWith(expected);
+  });
+
+  test('the value that Android reports on mount is not a change', () => {
+    const { onChange, pickerProps } = renderPicker('date', '2027-04-04');
+    pickerProps.onValueChange({}, pickerProps.value);
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test('a picked time is passed back to the picker only on iOS', () => {
+    const { onChange } = renderPicker('time', '06:00');
+    screen.rerender(<NativeDatePicker mode="time" value="07:00" onChange={onChange} />);
+    expect(DateTimePicker.mock.lastCall[0].value.getHours()).toBe(Platform.OS === 'ios' ? 7 : 6);
+  });
+
+  test('the calendar is scaled into a narrow card only on Android', () => {
+    renderPicker('date', '2027-04-04');
+    fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 288 } } });
+    const style = StyleSheet.flatten(screen.toJSON().children[0].props.style);
+    expect(style?.transform).toEqual(Platform.OS === 'android' ? [{ scale: 0.8 }] : undefined);
   });
 });
