@@ -1,1 +1,1 @@
-export { redirectIncomingUrl as redirectSystemPath } from '@/spots/incomingFiles';
+export { redirectIncomingLink as redirectSystemPath } from '@/shell/incomingLinks';
