@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useIsAllowed } from '@/billing/entitlementStore';
 import { useServices } from '@/services/services';
@@ -7,7 +7,10 @@ import { usePalette } from '@/ui/theme';
 
 import { refreshForecast } from './forecastStore';
 
-/** Pull-to-refresh for a sheet that shows weather. Undefined when the tier shows none. */
+/**
+ * Pull-to-refresh for a sheet that shows weather. Undefined when the tier shows none, and on
+ * Android, where the control wraps the scroll view and the sheet then takes every downward drag.
+ */
 export function useForecastRefreshControl(): ReactElement<RefreshControlProps> | undefined {
   const services = useServices();
   const palette = usePalette();
@@ -21,7 +24,7 @@ export function useForecastRefreshControl(): ReactElement<RefreshControlProps> |
     setIsPulled(false);
   }
 
-  if (!isAllowed) return undefined;
+  if (!isAllowed || Platform.OS === 'android') return undefined;
   return (
     <RefreshControl
       refreshing={isPulled}

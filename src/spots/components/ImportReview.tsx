@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, View } from 'react-native';
 
 import type { GpxWaypoint } from '@/gpx/gpxWriter';
 import { NO_CURRENT_DATA_MESSAGE } from '@/prediction/predictionPoint';
@@ -10,6 +10,7 @@ import { playSuccessHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
 import { useSheetScrollProps } from '@/ui/Sheet';
 import { SheetTitleBar, type SheetTitleBarProps } from '@/ui/SheetTitleBar';
+import { GUTTER } from '@/ui/theme';
 import { formatCount, formatInteger } from '@/units/count';
 
 import { findBayAt } from '../findBayAt';
@@ -24,6 +25,8 @@ import { SelectAllRow } from './SelectAllRow';
 interface ImportReviewProps extends Pick<SheetTitleBarProps, 'title' | 'subtitle'> {
   candidates: ImportCandidate[];
   onImported(waypoints: GpxWaypoint[]): void;
+  /** Shown while `candidates` is empty. */
+  children: ReactNode;
 }
 
 function getBadges({ name, position, flag }: ImportCandidate): PointBadge[] {
@@ -48,18 +51,31 @@ function formatLimitRefusal(): string {
   return `Nothing was imported. There is room for ${formatInteger(freeCount)} more. ${SPOT_LIMIT_MESSAGE}`;
 }
 
+function selectUnflagged(candidates: ImportCandidate[]): ReadonlySet<ImportCandidate> {
+  return new Set(candidates.filter(({ flag }) => !flag));
+}
+
+/**
+ * One list serves every step of an import. Android's sheet finds its scroll view only when the
+ * sheet is laid out, and a downward drag on a later one would close the sheet.
+ */
 export function ImportReview({
   candidates,
   onImported,
+  children,
   ...titleBarProps
 }: ImportReviewProps): ReactElement {
   const services = useServices();
   const scrollProps = useSheetScrollProps(0);
-  const [selection, setSelection] = useState<ReadonlySet<ImportCandidate>>(
-    () => new Set(candidates.filter(({ flag }) => !flag)),
-  );
+  const [selection, setSelection] = useState(() => selectUnflagged(candidates));
   const [isSaving, setIsSaving] = useState(false);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const [previousCandidates, setPreviousCandidates] = useState(candidates);
+  if (candidates !== previousCandidates) {
+    setPreviousCandidates(candidates);
+    setSelection(selectUnflagged(candidates));
+    setRefusal(null);
+  }
   const validCandidates = candidates.filter(({ position }) => position);
 
   function selectCandidates(changed: ImportCandidate[], isSelected: boolean): void {
@@ -125,13 +141,14 @@ export function ImportReview({
 
   return (
     <>
-      <SheetTitleBar {...titleBarProps} toolbar={toolbar} />
+      <SheetTitleBar {...titleBarProps} toolbar={candidates.length > 0 && toolbar} />
       <FlatList
         {...scrollProps}
         data={candidates}
         extraData={selection}
         windowSize={7}
         renderItem={({ item, index }) => renderRow(item, index)}
+        ListEmptyComponent={<View style={{ gap: GUTTER }}>{children}</View>}
       />
     </>
   );

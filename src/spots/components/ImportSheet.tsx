@@ -2,13 +2,14 @@ import { type ReactElement, useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 
 import { MAX_GPX_MEGABYTES, MAX_GPX_POINT_COUNT } from '@/gpx/gpxLimits';
+import type { GpxWaypoint } from '@/gpx/gpxWriter';
 import type { ImportedFile } from '@/services/fileImporter';
 import { useServices } from '@/services/services';
 import { ActionButton } from '@/ui/ActionButton';
 import { EmptyState } from '@/ui/EmptyState';
 import { LoadingState } from '@/ui/LoadingState';
-import { Sheet } from '@/ui/Sheet';
 
+import type { ImportCandidate } from '../importCandidates';
 import {
   type ImportStep,
   importStore,
@@ -19,6 +20,8 @@ import {
 } from '../importStore';
 import { ImportOutcome } from './ImportOutcome';
 import { ImportReview } from './ImportReview';
+
+const NO_CANDIDATES: ImportCandidate[] = [];
 
 /** The second callback runs after the frame that follows the current commit has been drawn. */
 function waitForPaint(): Promise<void> {
@@ -47,23 +50,22 @@ export function ImportSheet(): ReactElement {
   useEffect(() => resetImport, []);
 
   const { fileName } = step;
-  const titleBarProps = { title: 'Import GPX', subtitle: fileName ?? undefined };
-  if (step.status === 'reviewing') {
-    return (
-      <ImportReview
-        {...titleBarProps}
-        candidates={step.candidates}
-        onImported={(waypoints) => {
-          const skippedCount = step.candidates.length - waypoints.length;
-          // The sheet may have closed, or received another file, during the write.
-          if (importStore.step !== step) return;
-          setImportStep({ status: 'imported', fileName, waypoints, skippedCount });
-        }}
-      />
-    );
+  const candidates = step.status === 'reviewing' ? step.candidates : NO_CANDIDATES;
+
+  function showOutcome(waypoints: GpxWaypoint[]): void {
+    // The sheet may have closed, or received another file, during the write.
+    if (importStore.step !== step) return;
+    const skippedCount = candidates.length - waypoints.length;
+    setImportStep({ status: 'imported', fileName, waypoints, skippedCount });
   }
+
   return (
-    <Sheet {...titleBarProps}>
+    <ImportReview
+      title="Import GPX"
+      subtitle={fileName ?? undefined}
+      candidates={candidates}
+      onImported={showOutcome}
+    >
       {step.status === 'idle' && (
         <EmptyState
           icon="download-outline"
@@ -87,6 +89,6 @@ export function ImportSheet(): ReactElement {
       {step.status === 'imported' && (
         <ImportOutcome waypoints={step.waypoints} skippedCount={step.skippedCount} />
       )}
-    </Sheet>
+    </ImportReview>
   );
 }
