@@ -14,6 +14,8 @@ import type { ColorScale } from './colorField';
 import { getRampMaximum, parseHexColor, sampleRamp } from './colorRamp';
 
 const MAX_OPACITY = 0.9;
+/** Weather varies little over a view, so the chart shows through to give it shape. */
+const WEATHER_OPACITY = 0.62;
 
 /** With this maximum, 500 and 1500 J/kg fall exactly on entries of the colour table. */
 const MAX_CAPE_J_PER_KG = 2550;
@@ -29,16 +31,16 @@ export const CURRENT_SCALE = createRampScale(
   (speedMps) => MAX_OPACITY * (1 - Math.exp(-((convertMpsToKnots(speedMps) / 0.55) ** 2))),
 );
 
-export const WIND_SCALE = createRampScale(WIND_SPEED_RAMP, () => MAX_OPACITY);
+export const WIND_SCALE = createRampScale(WIND_SPEED_RAMP, () => WEATHER_OPACITY);
 
-export const WAVE_SCALE = createRampScale(WAVE_HEIGHT_RAMP, () => MAX_OPACITY);
+export const WAVE_SCALE = createRampScale(WAVE_HEIGHT_RAMP, () => WEATHER_OPACITY);
 
 export function createStormScale(colorScheme: ColorScheme): ColorScale {
   return {
     maxValue: MAX_CAPE_J_PER_KG,
     getColor: (capeJPerKg) =>
       parseHexColor(STORM_RISK_CLASSES[getStormRisk(capeJPerKg)].colors[colorScheme]),
-    getOpacity: () => MAX_OPACITY,
+    getOpacity: () => WEATHER_OPACITY,
   };
 }
 

@@ -19,12 +19,14 @@ async function scrubSlider(page: Page): Promise<void> {
 }
 
 async function tapWater(page: Page): Promise<void> {
-  await page.getByText('Drawing the bays').waitFor({ state: 'hidden' });
+  await page.frameLocator('iframe').getByText('The Rip').waitFor();
+  await page.getByText('Drawing the bays').waitFor({ state: 'detached' });
   const { width, height } = page.viewportSize()!;
   await page.mouse.click(width / 2 + 110, height * 0.27);
+  await page.getByRole('button', { name: 'Close readout' }).waitFor();
 }
 
-export const MAP_SCENES: Scene[] = [
+const SCENES: Scene[] = [
   { name: 'map', route: '/' },
   {
     name: 'map-flow',
@@ -74,3 +76,11 @@ export const MAP_SCENES: Scene[] = [
   },
   { name: 'map-time', route: '/map-time', parameters: { tier: 'currents' } },
 ];
+
+/** The ebb runs strongly through the Heads at this time. */
+const EBB_TIME = '2027-01-09T07:30:00Z';
+
+export const MAP_SCENES: Scene[] = SCENES.map((scene) => ({
+  ...scene,
+  parameters: { now: EBB_TIME, ...scene.parameters },
+}));

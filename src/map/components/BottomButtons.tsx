@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GlassButton } from '@/ui/GlassButton';
 import { GUTTER } from '@/ui/theme';
 
+import { useIsShortScreen } from '../useIsShortScreen';
 import { BUTTON_GAP } from '../useMapViewport';
 
 interface BottomButtonsProps {
@@ -13,6 +14,7 @@ interface BottomButtonsProps {
 }
 
 export function BottomButtons({ isLocating, onLocate }: BottomButtonsProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.row}>
       <GlassButton
@@ -20,7 +22,7 @@ export function BottomButtons({ isLocating, onLocate }: BottomButtonsProps): Rea
         label="Map layers"
         onPress={() => router.push('/layers')}
       />
-      <View style={styles.column}>
+      <View style={[styles.group, isShortScreen && styles.sideBySide]}>
         <GlassButton
           icon={isLocating ? 'navigate' : 'navigate-outline'}
           label="Show my position"
@@ -42,5 +44,6 @@ const styles = StyleSheet.create({
     paddingBottom: BUTTON_GAP,
     pointerEvents: 'box-none',
   },
-  column: { gap: BUTTON_GAP, pointerEvents: 'box-none' },
+  group: { gap: BUTTON_GAP, pointerEvents: 'box-none' },
+  sideBySide: { flexDirection: 'row' },
 });

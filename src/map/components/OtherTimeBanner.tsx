@@ -23,7 +23,6 @@ export function OtherTimeBanner(): ReactElement | null {
       onPress={resetMapTime}
       style={[styles.banner, { backgroundColor: palette.accent }]}
     >
-      <Icon name="time" size={18} color="onAccent" />
       <AppText
         variant="secondary"
         color="onAccent"
@@ -47,5 +46,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderRadius: RADII.floating,
   },
-  text: { flex: 1, textAlign: 'center' },
+  text: { flex: 1 },
 });

@@ -11,6 +11,8 @@ import { GUTTER } from '@/ui/theme';
 
 import { mapMarkerStore } from '../../mapMarkerStore';
 import { useFeaturedSite } from '../../useFeaturedSite';
+import { useIsShortScreen } from '../../useIsShortScreen';
+import { useVisibleLayers } from '../../useVisibleLayers';
 import { LockedTimeControls } from './LockedTimeControls';
 import { NextSlackSummary } from './NextSlackSummary';
 import { TappedPointSummary } from './TappedPointSummary';
@@ -22,14 +24,17 @@ export function MapCard(): ReactElement {
   const { tappedPosition } = useSnapshot(mapMarkerStore);
   const isTimeAllowed = useIsAllowed('mapTime');
   const point = getPredictionPoint(getTidalModel(), tappedPosition ?? site);
+  const isShortScreen = useIsShortScreen();
+  const { weatherLayer } = useVisibleLayers();
+  // A weather legend is tall, and on a short screen the summary gives way to the map.
+  const hasSummary = tappedPosition !== null || !isShortScreen || weatherLayer === 'none';
   return (
-    <GlassSurface style={styles.card}>
-      {point && !tappedPosition ? (
+    <GlassSurface style={[styles.card, hasSummary && styles.summaryPadding]}>
+      {tappedPosition && <TappedPointSummary position={tappedPosition} point={point} />}
+      {point && hasSummary && !tappedPosition && (
         <NextSlackSummary siteName={site.name} point={point} />
-      ) : (
-        <TappedPointSummary position={tappedPosition ?? site} point={point} />
       )}
-      {point && <Divider inset={0} />}
+      {point && hasSummary && <Divider inset={0} />}
       {point &&
         (isTimeAllowed ? <TimeControls point={point} /> : <LockedTimeControls point={point} />)}
     </GlassSurface>
@@ -37,5 +42,6 @@ export function MapCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 10 },
+  card: { paddingHorizontal: GUTTER, paddingBottom: 10 },
+  summaryPadding: { paddingTop: 14 },
 });

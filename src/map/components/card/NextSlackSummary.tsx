@@ -35,7 +35,7 @@ export function NextSlackSummary({ siteName, point }: NextSlackSummaryProps): Re
     [point, timeMs, limitMps],
   );
 
-  const heading = `${isNow ? 'Next slack' : 'Following slack'} · ${siteName}`;
+  const heading = `${isNow ? 'Next slack' : 'Slack after this time'} · ${siteName}`;
   const timeText = slack ? formatTimeWithDay(slack.timeMs, timeMs) : NO_SLACK_MESSAGE;
   const uncertaintyText = slack && formatUncertainty(point.confidence);
   const countdownText = slack && isNow && formatCountdown(slack, timeMs);

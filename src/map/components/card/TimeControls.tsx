@@ -31,7 +31,7 @@ export function TimeControls({ point }: { point: PredictionPoint }): ReactElemen
     nextWarning &&
     (nextWarning.startTimeMs <= nowMs
       ? 'now'
-      : `from ${formatTimeWithDay(nextWarning.startTimeMs, nowMs)}`);
+      : formatTimeWithDay(nextWarning.startTimeMs, nowMs).replace(':00', ''));
 
   return (
     <>
@@ -47,7 +47,7 @@ export function TimeControls({ point }: { point: PredictionPoint }): ReactElemen
       </View>
       {onsetText && (
         <View style={styles.warning}>
-          <Badge icon="warning" color="danger" label={`Wind against current ${onsetText}`} />
+          <Badge icon="warning" color="danger" label={`Wind against current · ${onsetText}`} />
         </View>
       )}
     </>

@@ -12,7 +12,9 @@ import { LayerLegend } from './LayerLegend';
 export function MapLegend(): ReactElement {
   const { weatherLayer, isSeabedVisible } = useVisibleLayers();
   return (
-    <GlassSurface style={styles.legend}>
+    <GlassSurface
+      style={[styles.legend, (isSeabedVisible || weatherLayer !== 'none') && styles.wide]}
+    >
       <LayerLegend weatherLayer={weatherLayer} />
       {isSeabedVisible && weatherLayer === 'none' && (
         <ClassLegend entries={Object.values(SEABED_CLASSES)} />
@@ -30,4 +32,5 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
+  wide: { width: 276, flexShrink: 1 },
 });
