@@ -14,14 +14,13 @@ import { createTestServices, TEST_NOW_MS } from '../support/fakes/createTestServ
 import { advanceTimers, launchApp, renderApp, setClock, storeRecord } from '../support/renderApp';
 import { resumeApp } from '../support/resumeApp';
 import { createSpot } from '../support/screenFixtures';
+import { pressButton, setSwitch } from '../support/userInput';
 import {
   RIP_POINT,
   RIP_SLACKS,
   MID_EBB_HOUR_MS,
   createSquallGrid,
   renderAlerts,
-  setSwitch,
-  pressButton,
   filterWindAlerts,
   getLeadsMin,
 } from './renderAlerts';

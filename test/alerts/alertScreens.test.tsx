@@ -6,14 +6,8 @@ import { MINUTE_MS } from '@/time/durations';
 import { formatDateTime } from '@/time/formatTime';
 
 import { advanceTimers } from '../support/renderApp';
-import {
-  RIP_SLACKS,
-  createSquallGrid,
-  renderAlerts,
-  setSwitch,
-  pressButton,
-  getLeadsMin,
-} from './renderAlerts';
+import { pressButton, setSwitch } from '../support/userInput';
+import { RIP_SLACKS, createSquallGrid, renderAlerts, getLeadsMin } from './renderAlerts';
 
 const DENIED_MESSAGE = 'Notifications off in system settings.';
 

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
 
-import { isReminderAlert } from '@/alerts/alertPlan';
-import { runSteps } from '@/alerts/runSteps';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { findSlacks } from '@/prediction/slacks';
 import { findWindAgainstCurrentSpans } from '@/prediction/weather/windAgainstCurrent';
@@ -17,8 +15,10 @@ import {
 import { createWeatherGrid } from '../support/weatherGrids';
 import {
   createPlan,
+  createReminder,
   createTargets,
   EBB_OPPOSING_FROM_DEG,
+  getEventTimes,
   MODEL,
   NOW_MS,
   POINT,
@@ -29,15 +29,9 @@ const GRID = createWeatherGrid({ nowMs: NOW_MS, windFromDeg: EBB_OPPOSING_FROM_D
 const SPANS = findWindAgainstCurrentSpans(POINT, GRID, NOW_MS, Infinity);
 const EPISODE = SPANS.find(({ startTimeMs }) => startTimeMs > NOW_MS + 6 * HOUR_MS);
 
-const getEventTimes = ({ alerts }) => alerts.map(({ eventTimeMs }) => eventTimeMs);
 const getWindAlerts = ({ alerts }) => alerts.filter(({ kind }) => kind === 'windAgainst');
 const getEpisodeAlerts = (plan) =>
   getWindAlerts(plan).filter(({ span }) => span.endTimeMs === EPISODE.endTimeMs);
-const createReminder = ({ timeMs }, targetId = 'spot-0') => ({
-  targetId,
-  slackTimeMs: timeMs,
-  fireAtMs: timeMs - 15 * MINUTE_MS,
-});
 
 describe('slack alerts', () => {
   test('cover every slack of the next 7 days, the lead time before it', () => {
@@ -173,45 +167,6 @@ describe('wind alerts', () => {
   });
 });
 
-describe('reminders', () => {
-  const lastSlack = WEEK_SLACKS.at(-1);
-
-  test('keep their place when nearer recurring alerts fill the 50', () => {
-    const { alerts } = createPlan({
-      targets: createTargets(14),
-      reminders: [createReminder(lastSlack)],
-    });
-    expect(alerts.map(isReminderAlert)).toEqual([...Array(49).fill(false), true]);
-  });
-
-  test('replace the recurring alert for the same slack', () => {
-    const plan = createPlan({ reminders: [createReminder(WEEK_SLACKS[3])] });
-    expect(getEventTimes(plan)).toEqual(WEEK_SLACKS.map(({ timeMs }) => timeMs));
-  });
-
-  test('need no recurring alerts at the target, and ignore the daylight switch', () => {
-    const nightSlack = WEEK_SLACKS.find(({ timeMs }) => !isSunUp(timeMs, OPEN_WATER));
-    const plan = createPlan({
-      targets: createTargets(1, false),
-      settings: { areSlackAlertsDaylightOnly: true },
-      reminders: [createReminder(nightSlack)],
-    });
-    expect(getEventTimes(plan)).toEqual([nightSlack.timeMs]);
-  });
-
-  test('follow a slack that has moved', () => {
-    const reminders = [createReminder({ timeMs: lastSlack.timeMs + 8 * MINUTE_MS })];
-    expect(createPlan({ targets: createTargets(1, false), reminders }).alerts).toMatchObject([
-      { eventTimeMs: lastSlack.timeMs, fireAtMs: lastSlack.timeMs - 15 * MINUTE_MS },
-    ]);
-  });
-
-  test('are dropped with their spot', () => {
-    const reminders = [createReminder(lastSlack, 'deleted-spot')];
-    expect(createPlan({ targets: createTargets(1, false), reminders }).alerts).toEqual([]);
-  });
-});
-
 describe('the cap', () => {
   test('keeps the same 50 alerts as a search of every target for the whole week', () => {
     const { lat, lon } = OPEN_WATER;
@@ -254,20 +209,4 @@ describe('the cap', () => {
       createPlan({ model: MODEL, targets: createTargets(count) }).stepCount / count;
     expect(getStepsPerTarget(100)).toBeLessThan(getStepsPerTarget(1) / 10);
   });
-});
-
-test('runSteps lets timers run between time slices', async () => {
-  let elapsedMs = 0;
-  const nowSpy = jest.spyOn(performance, 'now').mockImplementation(() => elapsedMs);
-  const events = [];
-  function* takeSlowSteps() {
-    elapsedMs += 10;
-    yield;
-    events.push('second step');
-    return 'result';
-  }
-  setTimeout(() => events.push('timer'), 0);
-  events.push(await runSteps(takeSlowSteps()));
-  nowSpy.mockRestore();
-  expect(events).toEqual(['timer', 'second step', 'result']);
 });

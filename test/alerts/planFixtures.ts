@@ -3,7 +3,7 @@ import { planAlerts } from '@/alerts/planAlerts';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { findSlacks } from '@/prediction/slacks';
 import { isSunUp } from '@/time/daylight';
-import { DAY_MS } from '@/time/durations';
+import { DAY_MS, MINUTE_MS } from '@/time/durations';
 import { convertKnotsToMps } from '@/units/speed';
 
 import { createUniformTidalModel, OPEN_WATER } from '../support/tidalModels';
@@ -51,3 +51,11 @@ export function createPlan({ settings = {}, ...overrides } = {} as Partial<Alert
     if (step.done) return { ...step.value, stepCount };
   }
 }
+
+export const getEventTimes = ({ alerts }) => alerts.map(({ eventTimeMs }) => eventTimeMs);
+
+export const createReminder = ({ timeMs }, targetId = 'spot-0') => ({
+  targetId,
+  slackTimeMs: timeMs,
+  fireAtMs: timeMs - 15 * MINUTE_MS,
+});

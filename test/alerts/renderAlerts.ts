@@ -1,5 +1,3 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { RIP_SITE } from '@/prediction/sites';
 import { findSlacks } from '@/prediction/slacks';
@@ -49,16 +47,6 @@ export async function renderAlerts({
   const { app } = await renderApp(url, { services, settings });
   await advanceTimers(1000);
   return { app, services, scheduler: services.alertScheduler };
-}
-
-export async function setSwitch(name: string, isOn: boolean) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
-  await advanceTimers(1000);
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(1000);
 }
 
 export const filterWindAlerts = (alerts) => alerts.filter(({ kind }) => kind === 'windAgainst');

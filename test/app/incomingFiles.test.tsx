@@ -9,10 +9,10 @@ import {
   shareFile,
   waitForReading,
 } from '../spots/importTestSupport';
-import { pressButton } from '../spots/spotsTestSupport';
 import { createFakeImportedFile } from '../support/fakes/fakeFileImporter';
 import { createGpx, createWaypoint, THREE_POINT_GPX } from '../support/gpxFixtures';
 import { advanceTimers, launchApp, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userInput';
 
 const INCOMING_URLS = [
   ['iOS "Open in"', 'file:///private/var/mobile/Documents/Inbox/Bay%20marks.gpx'],

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '../support/fakes/createTestServices';
-import { advanceTimers, launchApp, renderApp } from '../support/renderApp';
+import { launchApp, renderApp } from '../support/renderApp';
+import { pressText } from '../support/userInput';
 
 test('the first launch shows the disclaimer', async () => {
   await launchApp();
@@ -10,8 +11,7 @@ test('the first launch shows the disclaimer', async () => {
 
 test('an accepted disclaimer is not shown at the next launch', async () => {
   const { app } = await launchApp();
-  fireEvent.press(screen.getByText('I understand'));
-  await advanceTimers();
+  await pressText('I understand');
   app.unmount();
   await launchApp();
   expect(screen.queryByText('I understand')).toBeNull();
@@ -19,15 +19,13 @@ test('an accepted disclaimer is not shown at the next launch', async () => {
 
 test('a link opened before the disclaimer is followed after it', async () => {
   await launchApp('/no-such-page');
-  fireEvent.press(screen.getByText('I understand'));
-  await advanceTimers();
+  await pressText('I understand');
   expect(screen.getByText('Page not found')).toBeOnTheScreen();
 });
 
 test('an unknown route leads back to the map', async () => {
   const { app } = await renderApp('/no-such-page');
-  fireEvent.press(screen.getByText('Back to the map'));
-  await advanceTimers();
+  await pressText('Back to the map');
   expect(app.getPathname()).toBe('/');
 });
 

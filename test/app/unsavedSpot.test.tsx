@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 import { draftPinStore } from '@/spots/draftPinStore';
 
-import { pressButton, typeText } from '../spots/spotsTestSupport';
 import { advanceTimers, renderApp } from '../support/renderApp';
+import { pressButton, typeText } from '../support/userInput';
 
 /** Dispatches the action of Android's back button. */
 async function goBack() {

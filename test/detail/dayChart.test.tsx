@@ -13,6 +13,7 @@ import { convertKnotsToMps, convertMpsToKnots } from '@/units/speed';
 import { advanceTimers, renderApp } from '../support/renderApp';
 import { mockTidalModel } from '../support/screenFixtures';
 import { loadBundledTidalModel } from '../support/tidalModels';
+import { pressButton } from '../support/userInput';
 
 const CHART_WIDTH = 360;
 const TODAY_START_MS = Date.parse('2027-01-09T00:00+11:00');
@@ -41,7 +42,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test("acceptance check 3: tomorrow's windows at Pope's Eye are shaded to 0.3 kn", async () => {
   await renderChart({ limitKn: 0.3 });
-  fireEvent.press(screen.getByRole('button', { name: 'Next day' }));
+  await pressButton('Next day');
 
   const edgesX = screen
     .getAllByTestId('window-shade', HIDDEN)

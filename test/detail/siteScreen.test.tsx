@@ -11,19 +11,15 @@ import { mapFocusStore } from '@/ui/mapFocusStore';
 import { convertKnotsToMps } from '@/units/speed';
 
 import { TEST_NOW_MS } from '../support/fakes/createTestServices';
-import { advanceTimers, renderApp, setClock, storeRecord } from '../support/renderApp';
+import { renderApp, setClock, storeRecord } from '../support/renderApp';
 import { createSpot, mockTidalModel } from '../support/screenFixtures';
 import { loadBundledTidalModel } from '../support/tidalModels';
+import { pressButton } from '../support/userInput';
 
 const ripPoint = getPredictionPoint(loadBundledTidalModel(), RIP_SITE);
 
 function findRipSlack(timeMs) {
   return getSlackOutlook(ripPoint, timeMs, convertKnotsToMps(0.5)).slack;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -11,6 +11,7 @@ import { convertKnotsToMps } from '@/units/speed';
 import { createTestServices, TEST_NOW_MS } from '../support/fakes/createTestServices';
 import { advanceTimers, launchApp, renderApp, storeRecord } from '../support/renderApp';
 import { createSpot, mockTidalModel } from '../support/screenFixtures';
+import { pressButton, pressControl, pressElement } from '../support/userInput';
 import { createWeatherGrid } from '../support/weatherGrids';
 
 const LIMIT_MPS = convertKnotsToMps(0.5);
@@ -22,11 +23,6 @@ function getRipPoint() {
 function findRipSlacks(date) {
   const { startTimeMs, endTimeMs } = getDayRange(date);
   return findSlacks(getRipPoint(), startTimeMs, endTimeMs, LIMIT_MPS);
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(100);
 }
 
 async function openSunday(options = {}) {
@@ -62,7 +58,7 @@ describe('Planner', () => {
   test('Free sees no day or time, and the lock opens the Paywall', async () => {
     const { app } = await renderApp('/planner');
     expect(screen.queryByRole('tab')).toBeNull();
-    await pressControl('button', /Unlock with Currents/);
+    await pressButton(/Unlock with Currents/);
     expect(app.getPathname()).toBe('/paywall');
   });
 
@@ -78,7 +74,7 @@ describe('Planner', () => {
 
   test('the week starts from any date', async () => {
     await openSunday();
-    await pressControl('button', 'Choose the first day');
+    await pressButton('Choose the first day');
     fireEvent.changeText(screen.getByTestId('date-picker'), '2027-04-04');
     await advanceTimers(100);
     expect(screen.getByText(/25-hour day/)).toBeTruthy();
@@ -87,7 +83,7 @@ describe('Planner', () => {
 
   test('the turn filter narrows the list and survives a relaunch', async () => {
     const { app, services } = await openSunday();
-    await pressControl('button', 'Turn');
+    await pressButton('Turn');
     await pressControl('radio', 'Flood begins');
     app.unmount();
     await launchApp('/planner', services);
@@ -99,22 +95,21 @@ describe('Planner', () => {
   test('filters that exclude every window can be cleared', async () => {
     await storeRecord('plannerFilters', { isDaylightOnly: false, minLengthMin: 60, turn: 'any' });
     await openSunday({ settings: { limitKn: 0.1 } });
-    await pressControl('button', 'Clear filters');
+    await pressButton('Clear filters');
     expect(getListedTimes().length).toBeGreaterThan(0);
   });
 
   test("today's ended windows appear on request", async () => {
     await openSunday();
     await pressControl('tab', /Today/);
-    await pressControl('button', /^Show \d earlier window/);
+    await pressButton(/^Show \d earlier window/);
     expect(getListedTimes()).toEqual(formatTimes(findRipSlacks('2027-01-09')));
   });
 
   test('a press on a window opens Site Detail at its slack', async () => {
     const { app } = await openSunday();
     const [{ timeMs }] = findRipSlacks('2027-01-10');
-    fireEvent.press(screen.getAllByText(formatTime(timeMs)).at(-1));
-    await advanceTimers();
+    await pressElement(screen.getAllByText(formatTime(timeMs)).at(-1));
     expect(app.getPathnameWithParams()).toBe(`/site/the-rip?timeMs=${timeMs}`);
   });
 
@@ -162,7 +157,7 @@ describe('window sheet', () => {
   test('Free can share the next slack', async () => {
     const { slack } = getSlackOutlook(getRipPoint(), TEST_NOW_MS, LIMIT_MPS);
     const { services } = await renderApp(`/window?id=the-rip&timeMs=${slack.timeMs}`);
-    await pressControl('button', 'Share as text');
+    await pressButton('Share as text');
     expect(services.fileSharer.shareText).toHaveBeenCalledWith(
       expect.stringContaining(`${formatTime(slack.timeMs)} Melbourne time`),
     );
@@ -176,7 +171,7 @@ describe('window sheet', () => {
 
   test('shares a calendar file', async () => {
     const { services } = await renderApp(getLaterSlackUrl(), { tier: 'currents' });
-    await pressControl('button', 'Share as a calendar event');
+    await pressButton('Share as a calendar event');
     expect(services.fileSharer.shareFile).toHaveBeenCalledWith({
       fileName: '2027-01-12-Slack-at-The-Rip.ics',
       mimeType: 'text/calendar',
@@ -187,7 +182,7 @@ describe('window sheet', () => {
   test('a failed share is reported', async () => {
     const { services } = await renderApp(getLaterSlackUrl(), { tier: 'currents' });
     services.fileSharer.shareText.mockRejectedValue(new Error('No activity'));
-    await pressControl('button', 'Share as text');
+    await pressButton('Share as text');
     expect(screen.getByText('This window could not be shared. Please try again.')).toBeTruthy();
   });
 

@@ -1,14 +1,10 @@
-import * as Linking from 'expo-linking';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
-import { advanceTimers, launchApp, renderApp, setClock } from '../support/renderApp';
+import { launchApp, renderApp, setClock } from '../support/renderApp';
+import { pressControl, pressElement, pressText } from '../support/userInput';
 
 const AFTER_SUNSET_MS = Date.parse('2027-01-09T22:00+11:00');
-
-async function pressElement(element) {
-  fireEvent.press(element);
-  await advanceTimers();
-}
 
 test('the default limit is 0.5 kn', async () => {
   await renderApp('/settings');
@@ -40,7 +36,7 @@ test('the example window follows the limit', async () => {
 
 test('the limit is shown in the chosen unit', async () => {
   await renderApp('/settings');
-  await pressElement(screen.getByRole('radio', { name: 'm/s' }));
+  await pressControl('radio', 'm/s');
   expect(screen.getByText('0.26 m/s')).toBeOnTheScreen();
 });
 
@@ -64,13 +60,13 @@ test.each([
   ['About', 'Not endorsed by the Bureau'],
 ])('the %s row opens its sheet', async (title, expectedText) => {
   await renderApp('/settings');
-  await pressElement(screen.getByText(title));
+  await pressText(title);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('About links to the conditions of the Bureau', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp('/about');
-  await pressElement(screen.getByText('The Bureau’s conditions of use'));
+  await pressText('The Bureau’s conditions of use');
   expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('bom.gov.au'));
 });

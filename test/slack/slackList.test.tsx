@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { RIP_SITE } from '@/prediction/sites';
@@ -12,6 +12,7 @@ import { TEST_NOW_MS } from '../support/fakes/createTestServices';
 import { advanceTimers, renderApp, setClock, storeRecord } from '../support/renderApp';
 import { createSpot, mockTidalModel } from '../support/screenFixtures';
 import { loadBundledTidalModel } from '../support/tidalModels';
+import { pressControl, pressElement, pressText } from '../support/userInput';
 
 const FOLLOWED_ONLY = { settings: { isListFollowedOnly: true } };
 const { slack: ripSlack } = getSlackOutlook(
@@ -54,18 +55,15 @@ test('a card shows an open window whose slack has passed, beside the next slack'
 
 test('a card opens its site', async () => {
   const { app } = await renderApp('/slack');
-  fireEvent.press(getCard('The Rip'));
-  await advanceTimers();
+  await pressElement(getCard('The Rip'));
   expect(app.getPathname()).toBe('/site/the-rip');
 });
 
 test('the filter with nothing followed says what to do', async () => {
   await renderApp('/slack');
-  fireEvent.press(screen.getByRole('radio', { name: 'Followed' }));
-  await advanceTimers();
+  await pressControl('radio', 'Followed');
   expect(screen.getByText('Follow a site or spot to see it here.')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('Show all sites'));
-  await advanceTimers();
+  await pressText('Show all sites');
   expect(getCard('The Rip')).toBeOnTheScreen();
 });
 

@@ -13,6 +13,7 @@ import {
 } from '../support/gpxFixtures';
 import { launchApp, renderApp, storeRecord } from '../support/renderApp';
 import { createSpot } from '../support/screenFixtures';
+import { pressButton, pressControl } from '../support/userInput';
 import {
   CONTENT_URI,
   createServicesWithFile,
@@ -26,8 +27,6 @@ import {
   failNextWrite,
   interceptNextWrite,
   listStoredNames,
-  pressButton,
-  pressCheckbox,
   readStoredValue,
 } from './spotsTestSupport';
 
@@ -49,8 +48,8 @@ describe('the list', () => {
 
   test("imports the user's own choice", async () => {
     await shareFile(THREE_POINT_GPX);
-    await pressCheckbox('Reef A');
-    await pressCheckbox(/^Sydney/);
+    await pressControl('checkbox', 'Reef A');
+    await pressControl('checkbox', /^Sydney/);
     await pressButton('Import 2 spots');
     expect(await listStoredNames()).toEqual(['Sydney Harbour', 'Reef B']);
   });
@@ -73,7 +72,7 @@ describe('the list', () => {
 
   test('reports an invalid position, which "Select all" skips', async () => {
     await shareFile(createGpx(createWaypoint('Bad', '', '') + createWaypoint('Far', -33, 151)));
-    await pressCheckbox('Select all');
+    await pressControl('checkbox', 'Select all');
     expect(listRows()).toEqual([
       ['Bad, Invalid position in the file', false],
       ['Far, Outside the bays', true],

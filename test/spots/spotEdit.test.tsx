@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { draftPinStore } from '@/spots/draftPinStore';
 import { MAX_SPOT_COUNT } from '@/spots/spotStore';
@@ -8,25 +8,14 @@ import { TEST_NOW_MS } from '../support/fakes/createTestServices';
 import { TEST_POSITION } from '../support/fakes/fakeLocationSource';
 import { advanceTimers, renderApp, storeRecord } from '../support/renderApp';
 import { createSpot } from '../support/screenFixtures';
-import {
-  createSpots,
-  failNextWrite,
-  listStoredNames,
-  pressButton,
-  readStoredValue,
-  typeText,
-} from './spotsTestSupport';
+import { pressButton, setSwitch, typeText } from '../support/userInput';
+import { createSpots, failNextWrite, listStoredNames, readStoredValue } from './spotsTestSupport';
 
 const NEW_SPOT_URL = '/spot-edit?lat=-38.29&lon=144.72';
 const REEF_URL = '/spot-edit?id=reef-a';
 
 async function navigate(action: () => void) {
   act(action);
-  await advanceTimers();
-}
-
-async function setSwitch(label: string, isOn: boolean) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await advanceTimers();
 }
 

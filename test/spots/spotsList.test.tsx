@@ -4,13 +4,8 @@ import { readGpxPoints } from '@/gpx/gpxReader';
 
 import { renderApp, storeRecord } from '../support/renderApp';
 import { createSpot } from '../support/screenFixtures';
-import {
-  createSpots,
-  listStoredNames,
-  pressButton,
-  pressCheckbox,
-  typeText,
-} from './spotsTestSupport';
+import { pressButton, pressControl, typeText } from '../support/userInput';
+import { createSpots, listStoredNames } from './spotsTestSupport';
 
 const SPOTS = [
   createSpot({ id: 'wall', name: 'Wall & ledge', isHidden: true }),
@@ -90,7 +85,7 @@ test('all spots are exported as one GPX file', async () => {
 test('only the selected spots are exported', async () => {
   const { services } = await renderSpots();
   await pressButton('Select');
-  await pressCheckbox('Reef B');
+  await pressControl('checkbox', 'Reef B');
   await pressButton('Export');
   expect(listExportedNames(services)).toEqual(['Reef B']);
 });
@@ -99,7 +94,7 @@ test('"Select all" takes the matches of a search, which can then be deleted', as
   await renderSpots();
   await pressButton('Select');
   await typeText('Search spots', 'reef');
-  await pressCheckbox('Select all');
+  await pressControl('checkbox', 'Select all');
   await pressButton('Delete');
   expect(await listStoredNames()).toEqual(['Wall & ledge']);
 });

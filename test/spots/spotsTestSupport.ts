@@ -1,23 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTimers } from '../support/renderApp';
 import { createSpot } from '../support/screenFixtures';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
-export async function pressCheckbox(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
-  await advanceTimers();
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTimers();
-}
 
 /** Reads what is on disk, not what the screens hold. Undefined when nothing was ever written. */
 export async function readStoredValue(key: string) {

@@ -5,6 +5,7 @@ import { formatPointLine } from '@/tracks/pointLines';
 
 import { createTestServices } from '../support/fakes/createTestServices';
 import { advanceTimers, renderApp, setClock, storeRecord } from '../support/renderApp';
+import { pressButton } from '../support/userInput';
 import { createBoatFixes, createFix, START_TIME_MS } from './simulatedFixes';
 
 const TRACK = {
@@ -15,11 +16,6 @@ const TRACK = {
   distanceM: 720,
   thumbnail: [0, 50, 99, 50],
 };
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
 
 async function openStoredTrack(points = createBoatFixes(0, 120)) {
   const services = createTestServices();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
 
 import { BOTH_BAYS_BOUNDS } from '@/prediction/geometry';
@@ -9,9 +9,10 @@ import { getForecastGrid } from '@/weather/forecastStore';
 import { packForecast } from '@/weather/packedForecast';
 
 import { createTestServices, TEST_NOW_MS } from '../support/fakes/createTestServices';
-import { advanceTimers, launchApp, renderApp, setClock, storeRecord } from '../support/renderApp';
+import { launchApp, renderApp, setClock, storeRecord } from '../support/renderApp';
 import { resumeApp } from '../support/resumeApp';
 import { createSpot } from '../support/screenFixtures';
+import { pressButton } from '../support/userInput';
 import { createWeatherGrid } from '../support/weatherGrids';
 
 const RIP_URL = '/site/the-rip';
@@ -25,11 +26,6 @@ function renderForecast(grid, { url = RIP_URL, tier = 'complete', nowMs = TEST_N
   const services = createTestServices({ tier, nowMs });
   if (grid) services.weatherSource.fetchGrid.mockResolvedValue(grid);
   return renderApp(url, { services });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
 }
 
 describe('age', () => {
@@ -70,7 +66,7 @@ describe('refreshing', () => {
     const services = createTestServices({ tier: 'complete' });
     services.weatherSource.fetchGrid.mockReturnValue(new Promise(() => {}));
     await renderApp(RIP_URL, { services });
-    expect(screen.getByRole('slider', { name: /slack/i })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: /slack/i })).toBeOnTheScreen();
     expect(screen.getByText('Getting the forecast…')).toBeOnTheScreen();
   });
 
@@ -110,6 +106,7 @@ describe('refreshing', () => {
   test.each([
     ['complete', 2, 1],
     ['complete', 3, 2],
+    ['complete', -3, 2],
     ['currents', 3, 1],
   ])('on tier %s, a resume after %i h brings the requests to %i', async (tier, ageHours, count) => {
     const { services } = await renderForecast(createGrid(), { url: '/', tier });
