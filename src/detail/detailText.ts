@@ -1,3 +1,4 @@
+import { FASTER_WATER_RADIUS_M, hasFasterWaterNearby } from '@/prediction/fasterWater';
 import { getPlanarDistanceM } from '@/prediction/geometry';
 import type { PredictionPoint } from '@/prediction/predictionPoint';
 import { RIP_SITE } from '@/prediction/sites';
@@ -37,9 +38,12 @@ export function formatDepth({ depthM, confidence }: PredictionPoint): string {
 }
 
 /** What the user must know about the slack times at `point`, beyond their uncertainty. */
-export function listCaveats({ confidence, position, weights }: PredictionPoint): string[] {
+export function listCaveats(point: PredictionPoint): string[] {
+  const { confidence, position, weights } = point;
   const isAtHeads = getPlanarDistanceM(position, RIP_SITE) <= HEADS_RADIUS_M;
   return [
+    hasFasterWaterNearby(point) &&
+      `The stream runs much faster within ${FASTER_WATER_RADIUS_M} m of here.`,
     confidence.depthQuality === 'estimated' && 'Depths here are estimated, not surveyed.',
     weights.site?.id === HURRICANE_SITE_ID &&
       'Published advice for the Hurricane conflicts: slack is put at 5–15 minutes after the Heads, or at 2.5 hours after.',

@@ -129,6 +129,11 @@ describe('listCaveats', () => {
     expect(getCaveatText('rye-pier')).not.toContain('Hurricane');
   });
 
+  test('faster water nearby is declared at the edge of a channel', () => {
+    expect(getCaveatText('portsea-pier')).toContain('much faster within 200 m');
+    expect(getCaveatText('hurricane-wreck')).not.toContain('much faster');
+  });
+
   test('estimated depths are declared', () => {
     const caveat = 'Depths here are estimated, not surveyed.';
     expect(listCaveats(createSyntheticPoint({ depthQuality: 'estimated' }))).toContain(caveat);
