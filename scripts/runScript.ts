@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 /** Runs a command. A failure prints its message on stderr and sets exit code 1. */
 export function runScript(command: () => Promise<void> | void): void {
   Promise.resolve()
@@ -6,6 +8,11 @@ export function runScript(command: () => Promise<void> | void): void {
       console.error(error instanceof Error ? error.message : error);
       process.exitCode = 1;
     });
+}
+
+/** npm runs a script in the project's root, and records the caller's directory in INIT_CWD. */
+export function resolveArgumentPath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', filePath);
 }
 
 export function printJson(value: unknown): void {
