@@ -1,82 +1,21 @@
 /** @jest-environment node */
-import { once } from 'node:events';
-import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
-import { createHttpWeatherSource } from '@/adapters/forecast/httpWeatherSource';
-import { BOTH_BAYS_BOUNDS } from '@/prediction/geometry';
-import { RIP_SITE } from '@/prediction/sites';
-import { sampleWeather } from '@/prediction/weather/weatherSample';
 import { HOUR_MS } from '@/time/durations';
 
-const RUN_TIME_MS = Date.parse('2027-01-08T18:00:00Z');
-const NOW_MS = Date.parse('2027-01-09T04:35:00Z');
-const TIMES_S = Array.from({ length: 96 }, (_, hour) => Date.UTC(2027, 0, 8, hour) / 1000);
-const WIND_PATH = '/v1/forecast';
-const SWELL_PATH = '/v1/marine';
-const METADATA_PATH = '/data/ecmwf_ifs025/static/meta.json';
-
-const WIND_VALUES = { wind_speed_10m: 8, wind_direction_10m: 270, wind_gusts_10m: 12, cape: 900 };
-const SWELL_VALUES = { swell_wave_height: 2, swell_wave_period: 13, swell_wave_direction: 210 };
-const UNITS = { wind_speed_10m: 'm/s', wind_gusts_10m: 'm/s', swell_wave_height: 'm' };
-
-function createLocations(url: URL, values: object, overrides = {}) {
-  const lons = url.searchParams.get('longitude').split(',');
-  const series = Object.entries(values).map(([name, value]) => [name, TIMES_S.map(() => value)]);
-  return url.searchParams
-    .get('latitude')
-    .split(',')
-    .map((lat, index) => ({
-      latitude: Number(lat),
-      longitude: Number(lons[index]),
-      hourly_units: UNITS,
-      hourly: { time: TIMES_S, ...Object.fromEntries(series) },
-      ...overrides,
-    }));
-}
-
-/** A handler returns a JSON body, text, an HTTP status, or undefined to leave the request open. */
-let handlers: Record<string, (url: URL) => unknown>;
-let requests: { url: URL; headers: IncomingMessage['headers']; method: string }[];
-let baseUrl: string;
-
-const server = createServer((request, response) => {
-  const url = new URL(request.url, baseUrl);
-  requests.push({ url, headers: request.headers, method: request.method });
-  const reply = handlers[url.pathname](url);
-  if (reply === undefined) return;
-  const isStatus = typeof reply === 'number';
-  const body = isStatus ? { error: true, reason: 'Refused' } : reply;
-  response.writeHead(isStatus ? reply : 200, { 'Content-Type': 'application/json' });
-  response.end(typeof body === 'string' ? body : JSON.stringify(body));
-});
-
-beforeAll(async () => {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-});
-
-beforeEach(() => {
-  requests = [];
-  handlers = {
-    [METADATA_PATH]: () => ({ last_run_initialisation_time: RUN_TIME_MS / 1000 }),
-    [WIND_PATH]: (url) => createLocations(url, WIND_VALUES),
-    [SWELL_PATH]: (url) => createLocations(url, SWELL_VALUES),
-  };
-});
-
-afterAll(() => {
-  server.closeAllConnections();
-  server.close();
-});
-
-function fetchGrid(extra: unknown = { weatherBaseUrl: baseUrl }, bounds = BOTH_BAYS_BOUNDS) {
-  return createHttpWeatherSource(extra, { getTimeMs: () => NOW_MS }).fetchGrid(bounds);
-}
-
-async function fetchRipWeather() {
-  return sampleWeather(await fetchGrid(), RIP_SITE, NOW_MS);
-}
+import {
+  createLocations,
+  fetchGrid,
+  fetchRipWeather,
+  handlers,
+  METADATA_PATH,
+  NOW_MS,
+  RUN_TIME_MS,
+  SWELL_PATH,
+  SWELL_VALUES,
+  TIMES_S,
+  WIND_PATH,
+  WIND_VALUES,
+} from './forecastServer';
 
 describe('a valid reply', () => {
   test('gives the hours from the run to 48 h after it', async () => {
@@ -222,52 +161,4 @@ describe('a failure', () => {
       await expect(fetchGrid(extra)).rejects.toMatchObject({ failure: 'unconfigured' });
     },
   );
-});
-
-describe('the requests', () => {
-  test('use marineBaseUrl for swell', async () => {
-    handlers[`/marine${SWELL_PATH}`] = (url) =>
-      createLocations(url, { ...SWELL_VALUES, swell_wave_height: 4 });
-    const grid = await fetchGrid({ weatherBaseUrl: baseUrl, marineBaseUrl: `${baseUrl}/marine/` });
-    expect(sampleWeather(grid, RIP_SITE, NOW_MS).swell.heightM).toBe(4);
-  });
-
-  test('hold only constants, so nothing about the user', async () => {
-    await fetchGrid();
-    const lons = ['144.25', '144.5', '144.75', '145', '145.25', '145.5', '145.75'];
-    const getCommonParameters = (lats: string[]) => ({
-      latitude: lats.flatMap((lat) => lons.map(() => lat)).join(),
-      longitude: lats.flatMap(() => lons).join(),
-      cell_selection: 'nearest',
-      timeformat: 'unixtime',
-      past_days: '1',
-      forecast_days: '3',
-    });
-    const parametersByPath = Object.fromEntries(
-      requests.map(({ url }) => [url.pathname, Object.fromEntries(url.searchParams)]),
-    );
-    expect(parametersByPath).toEqual({
-      [METADATA_PATH]: {},
-      [WIND_PATH]: {
-        ...getCommonParameters(['-38.75', '-38.5', '-38.25', '-38', '-37.75']),
-        models: 'ecmwf_ifs025',
-        hourly: 'wind_speed_10m,wind_direction_10m,wind_gusts_10m,cape',
-        wind_speed_unit: 'ms',
-      },
-      [SWELL_PATH]: {
-        ...getCommonParameters(['-38.75', '-38.5']),
-        models: 'ncep_gfswave025',
-        hourly: 'swell_wave_height,swell_wave_period,swell_wave_direction',
-        length_unit: 'metric',
-      },
-    });
-  });
-
-  test('are GETs with no identifying header', async () => {
-    await fetchGrid();
-    const headerNames = ['accept', 'accept-encoding', 'connection', 'host', 'user-agent'];
-    expect(requests.map(({ method, headers }) => [method, Object.keys(headers).sort()])).toEqual(
-      Array(3).fill(['GET', headerNames]),
-    );
-  });
 });
