@@ -20,7 +20,9 @@ const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
 export function startForecastUpdates(services: Services): () => void {
   function refreshIfOld(): void {
     const grid = getForecastGrid();
-    const isOld = !grid || services.clock.getTimeMs() - grid.fetchedAtMs >= REFRESH_AGE_MS;
+    // An age is negative after the clock is set back.
+    const isOld =
+      !grid || Math.abs(services.clock.getTimeMs() - grid.fetchedAtMs) >= REFRESH_AGE_MS;
     if (isOld && isFeatureAllowed(getTier(), 'weather')) void refreshForecast(services);
   }
 
@@ -29,7 +31,8 @@ export function startForecastUpdates(services: Services): () => void {
     addResumeListener(refreshIfOld),
     addTierListener(refreshIfOld),
     subscribe(clockStore, () => {
-      if (clockStore.nowMs - refreshStore.lastAttemptMs >= RETRY_INTERVAL_MS) refreshIfOld();
+      const elapsedMs = Math.abs(clockStore.nowMs - refreshStore.lastAttemptMs);
+      if (elapsedMs >= RETRY_INTERVAL_MS) refreshIfOld();
     }),
   ];
   return () => stopFunctions.forEach((stop) => stop());
