@@ -11,6 +11,16 @@ import { advanceTimers, launchApp } from '../support/renderApp';
 import { installStoredData, storedData } from '../support/storedData';
 import { loadBundledTidalModel } from '../support/tidalModels';
 
+// The Android preset's stub of ExpoUI lacks `getMaterialColors`, which a slider's host calls.
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireNativeModule = (name) =>
+    name === 'ExpoUI'
+      ? { ...expo.requireNativeModule(name), getMaterialColors: () => ({}) }
+      : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
+});
+
 const ripPoint = getPredictionPoint(loadBundledTidalModel(), RIP_SITE);
 const limitMps = convertKnotsToMps(storedData.records.settings.value.limitKn);
 const nextRipSlack = getSlackOutlook(ripPoint, TEST_NOW_MS, limitMps).slack;

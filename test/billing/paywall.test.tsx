@@ -1,11 +1,12 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { freeBilling } from '@/adapters/freeBilling';
 import { getTier } from '@/billing/entitlementStore';
-import { DAY_MS, HOUR_MS } from '@/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 import { createTestServices, TEST_NOW_MS } from '../support/fakes/createTestServices';
-import { advanceTimers, renderApp, setClock, storeRecord } from '../support/renderApp';
+import { renderApp, setClock, storeRecord } from '../support/renderApp';
+import { pressText } from '../support/userInput';
 
 const rejectOffline = () => Promise.reject(new Error('offline'));
 const neverResolve = () => new Promise(() => {});
@@ -14,11 +15,6 @@ function renderPaywall(billing = {}, url = '/paywall') {
   const services = createTestServices();
   Object.assign(services.billing, billing);
   return renderApp(url, { services });
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTimers();
 }
 
 test('both tiers show the prices of the store', async () => {
@@ -114,4 +110,23 @@ test.each([
   await storeRecord('entitlement', { tier: 'complete', expiresAtMs: null, lastVerifiedMs });
   await renderPaywall({ getEntitlement: rejectOffline });
   expect(getTier()).toBe(expectedTier);
+});
+
+test('a subscription that renews while the app is open keeps its tier', async () => {
+  const expiresAtMs = TEST_NOW_MS + 10 * MINUTE_MS;
+  const getEntitlement = jest.fn(async () => ({ tier: 'currents', expiresAtMs }));
+  const { services } = await renderPaywall({ getEntitlement });
+  getEntitlement.mockResolvedValue({ tier: 'currents', expiresAtMs: expiresAtMs + 365 * DAY_MS });
+  await setClock(services, expiresAtMs);
+  expect(getTier()).toBe('currents');
+});
+
+test('a tier lost offline returns with the network while the app is open', async () => {
+  const lastVerifiedMs = TEST_NOW_MS - 8 * DAY_MS;
+  await storeRecord('entitlement', { tier: 'complete', expiresAtMs: null, lastVerifiedMs });
+  const getEntitlement = jest.fn(rejectOffline);
+  const { services } = await renderPaywall({ getEntitlement });
+  getEntitlement.mockResolvedValue({ tier: 'complete', expiresAtMs: null });
+  await setClock(services, TEST_NOW_MS + HOUR_MS);
+  expect(getTier()).toBe('complete');
 });
