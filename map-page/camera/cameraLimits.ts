@@ -15,7 +15,7 @@ import {
 /** The Heads, from Point Lonsdale to Portsea, in the part of a phone's screen above the card. */
 export const DEFAULT_CAMERA: MapCamera = { lat: -38.33, lon: 144.672, zoom: 10.6 };
 
-export const MAX_ZOOM = 15;
+const MAX_ZOOM = 15;
 
 /** The camera's centre stays over the bays and their approaches. */
 const CENTER_LIMITS = { west: 144.33, south: -38.75, east: 145.6, north: -37.8 };

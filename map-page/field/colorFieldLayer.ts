@@ -42,7 +42,7 @@ function createRenderer(gl: WebGL2RenderingContext): (frame: ColorFieldFrame) =>
     createTexture(gl, name === 'gridCoordinates' ? gl.NEAREST : gl.LINEAR),
   );
 
-  function upload(unit: number, width: number, data: Uint8Array | Float32Array): void {
+  function uploadTexture(unit: number, width: number, data: Uint8Array | Float32Array): void {
     const [internalFormat, format, type, channelCount] =
       data instanceof Float32Array
         ? [gl.R32F, gl.RED, gl.FLOAT, 1]
@@ -69,9 +69,9 @@ function createRenderer(gl: WebGL2RenderingContext): (frame: ColorFieldFrame) =>
     );
     for (const { axes, texels, colorTable, isHatched } of fields) {
       const coordinates = createGridCoordinates(axes, view, width, height);
-      upload(0, coordinates.length / 2, coordinates);
-      upload(1, axes.lons.length, texels);
-      upload(2, COLOR_TABLE_SIZE, colorTable);
+      uploadTexture(0, coordinates.length / 2, coordinates);
+      uploadTexture(1, axes.lons.length, texels);
+      uploadTexture(2, COLOR_TABLE_SIZE, colorTable);
       gl.uniform1i(getUniform('isHatched'), Number(isHatched));
       gl.drawArrays(gl.TRIANGLES, 0, 3);
     }

@@ -16,7 +16,7 @@ export function createEdgeFade(
   const columnCount = lons.length;
   const distances = new Float32Array(columnCount * lats.length).fill(FADE_CELL_COUNT);
   const queue: number[] = [];
-  function visit(row: number, column: number, distance: number): void {
+  function visitCell(row: number, column: number, distance: number): void {
     const index = row * columnCount + column;
     if (distance >= distances[index] || !isWater(index)) return;
     distances[index] = distance;
@@ -25,7 +25,7 @@ export function createEdgeFade(
 
   for (let row = 0; row < lats.length; row++) {
     const step = row === 0 || row === lats.length - 1 ? 1 : columnCount - 1;
-    for (let column = 0; column < columnCount; column += step) visit(row, column, 0);
+    for (let column = 0; column < columnCount; column += step) visitCell(row, column, 0);
   }
   for (const index of queue) {
     const [row, column] = [Math.floor(index / columnCount), index % columnCount];
@@ -35,7 +35,7 @@ export function createEdgeFade(
       if (lats[nextRow] === undefined || lons[nextColumn] === undefined) continue;
       const isOpenSea = !hasData(index) && !hasData(nextRow * columnCount + nextColumn);
       const stepLength = isOpenSea ? 0 : Math.sqrt(rowStep ** 2 + columnStep ** 2);
-      visit(nextRow, nextColumn, Math.fround(distances[index] + stepLength));
+      visitCell(nextRow, nextColumn, Math.fround(distances[index] + stepLength));
     }
   }
   return Uint8Array.from(distances, (distance) => (255 * distance) / FADE_CELL_COUNT);

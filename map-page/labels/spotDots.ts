@@ -53,7 +53,7 @@ export function selectSpotDots(
     (Math.floor(y / CROWDED_DOT_DISTANCE_PX) + rowOffset) * 1024 +
     (Math.floor(x / CROWDED_DOT_DISTANCE_PX) + columnOffset);
 
-  function hasNeighbor(screen: Point, distancePx: number): boolean {
+  function hasNeighbour(screen: Point, distancePx: number): boolean {
     for (let offset = 0; offset < 9; offset++) {
       const key = getCellKey(screen, (offset % 3) - 1, Math.floor(offset / 3) - 1);
       for (const { x, y } of pointsByCell.get(key) ?? []) {
@@ -67,7 +67,7 @@ export function selectSpotDots(
     const screen = convertToScreen(view, spot.world);
     if (!isOnScreen(view, screen, DOT_RADIUS_PX)) return;
     const isCrowded = dots.length >= CROWDED_DOT_COUNT;
-    if (hasNeighbor(screen, isCrowded ? CROWDED_DOT_DISTANCE_PX : MIN_DOT_DISTANCE_PX)) return;
+    if (hasNeighbour(screen, isCrowded ? CROWDED_DOT_DISTANCE_PX : MIN_DOT_DISTANCE_PX)) return;
     const key = getCellKey(screen);
     pointsByCell.set(key, [...(pointsByCell.get(key) ?? []), screen]);
     dots.push({ spot, screen, isSelected: spot.id === selectedId });

@@ -46,7 +46,7 @@ function createParticle(view: View, ageFraction: number): Particle {
   return { x, y, ageS: ageFraction * lifetimeS, lifetimeS, tailMotion: null };
 }
 
-function wrap(value: number, length: number): number {
+function wrapCoordinate(value: number, length: number): number {
   return value - length * Math.floor(value / length);
 }
 
@@ -62,8 +62,8 @@ function followView(flow: Flow, view: View): void {
   const center = { x: view.width / 2, y: view.height / 2 };
   const movedCenter = convertToScreen(view, convertToWorld(previousView, center));
   for (const particle of flow.particles) {
-    particle.x = wrap(particle.x + movedCenter.x - center.x, view.width);
-    particle.y = wrap(particle.y + movedCenter.y - center.y, view.height);
+    particle.x = wrapCoordinate(particle.x + movedCenter.x - center.x, view.width);
+    particle.y = wrapCoordinate(particle.y + movedCenter.y - center.y, view.height);
   }
 }
 

@@ -6,7 +6,7 @@ import type { Phasor } from './phasor';
 import { evaluateTerms } from './terms';
 
 /** A constituent tied to a resolved neighbour by a fixed complex ratio. */
-export interface Inference {
+interface Inference {
   name: string;
   referenceName: string;
   ratio: Phasor;

@@ -3,7 +3,7 @@ import { getVectorDirectionDeg, RADIANS_PER_DEGREE } from '@/prediction/geometry
 import type { Phasor } from './phasor';
 import { combineTerms, type VectorTerms } from './terms';
 
-function correlate(first: Phasor, second: Phasor): number {
+function correlatePhasors(first: Phasor, second: Phasor): number {
   return first.real * second.real + first.imaginary * second.imaginary;
 }
 
@@ -28,9 +28,12 @@ export function projectPhasors(east: Phasor, north: Phasor, directionDeg: number
  */
 export function findFloodDirectionDeg(east: Phasor, north: Phasor, bayLevel: Phasor): number {
   const axisRad =
-    Math.atan2(2 * correlate(east, north), correlate(north, north) - correlate(east, east)) / 2;
+    Math.atan2(
+      2 * correlatePhasors(east, north),
+      correlatePhasors(north, north) - correlatePhasors(east, east),
+    ) / 2;
   const along = projectPhasors(east, north, axisRad / RADIANS_PER_DEGREE);
-  const sign = correlate(along, getRisePhasor(bayLevel)) < 0 ? -1 : 1;
+  const sign = correlatePhasors(along, getRisePhasor(bayLevel)) < 0 ? -1 : 1;
   return getVectorDirectionDeg(sign * Math.sin(axisRad), sign * Math.cos(axisRad));
 }
 

@@ -4,8 +4,8 @@ import { dirname } from 'node:path';
 const WIDTH = 1100;
 const PANEL_HEIGHT = 230;
 const MARGIN = { left: 60, right: 20, top: 34, bottom: 30 };
-const MODEL_COLOUR = '#1565c0';
-const REFERENCE_COLOUR = '#d84315';
+const MODEL_COLOR = '#1565c0';
+const REFERENCE_COLOR = '#d84315';
 
 export type ChartPoint = [x: number, y: number];
 
@@ -42,9 +42,9 @@ function drawPanel({ title, line, dots }: Chart, panel: number): string {
       (x) =>
         `<text x="${scaleX(x)}" y="${PANEL_HEIGHT - 12}" text-anchor="middle">${x.toFixed(1)}</text>`,
     ),
-    `<polyline fill="none" stroke="${MODEL_COLOUR}" points="${line.map(([x, y]) => `${scaleX(x)},${scaleY(y)}`).join(' ')}"/>`,
+    `<polyline fill="none" stroke="${MODEL_COLOR}" points="${line.map(([x, y]) => `${scaleX(x)},${scaleY(y)}`).join(' ')}"/>`,
     ...dots.map(
-      ([x, y]) => `<circle cx="${scaleX(x)}" cy="${scaleY(y)}" r="2" fill="${REFERENCE_COLOUR}"/>`,
+      ([x, y]) => `<circle cx="${scaleX(x)}" cy="${scaleY(y)}" r="2" fill="${REFERENCE_COLOR}"/>`,
     ),
     '</g>',
   ].join('\n');

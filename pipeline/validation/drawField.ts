@@ -8,8 +8,8 @@ import { findAxisIndex } from '@/prediction/gridSearch';
 import type { GridAxes } from '@/prediction/tidalModel';
 
 const PIXEL_SIZE_M = 50;
-const LAND_COLOUR = [225, 220, 205];
-const COLOUR_RAMP = [
+const LAND_COLOR = [225, 220, 205];
+const COLOR_RAMP = [
   [30, 20, 80],
   [40, 110, 230],
   [30, 210, 190],
@@ -18,10 +18,10 @@ const COLOUR_RAMP = [
   [200, 20, 10],
 ];
 
-function getColour(fraction: number): number[] {
-  if (Number.isNaN(fraction)) return LAND_COLOUR;
-  const position = Math.min(0.999, Math.max(0, fraction)) * (COLOUR_RAMP.length - 1);
-  const [start, end] = COLOUR_RAMP.slice(Math.floor(position));
+function getColor(fraction: number): number[] {
+  if (Number.isNaN(fraction)) return LAND_COLOR;
+  const position = Math.min(0.999, Math.max(0, fraction)) * (COLOR_RAMP.length - 1);
+  const [start, end] = COLOR_RAMP.slice(Math.floor(position));
   return start.map((channel, index) => channel + (end[index] - channel) * (position % 1));
 }
 
@@ -39,7 +39,7 @@ export function drawField(
     height: Math.floor((northLat - lats[0]) / latStepDeg),
   });
   const colours = Array.from({ length: lons.length * lats.length }, (_, index) => [
-    ...getColour(getFraction(index)),
+    ...getColor(getFraction(index)),
     255,
   ]);
   for (let y = 0; y < image.height; y++) {

@@ -58,12 +58,12 @@ function selectTargets({ site: siteId, lat, lon }: Options): readonly Target[] {
   throw new Error(`--site must be "all" or one of ${ids}; received "${siteId}".`);
 }
 
-function formatTime(timeMs: number): string {
+function formatIsoTime(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
 function formatEdge(timeMs: number | null | undefined): string | null {
-  return typeof timeMs === 'number' ? formatTime(timeMs) : null;
+  return typeof timeMs === 'number' ? formatIsoTime(timeMs) : null;
 }
 
 function toRoundedKnots(speedMps: number): number {
@@ -83,17 +83,17 @@ function predictPoint(
     slacks: findSlacks(point, from, to, convertKnotsToMps(limit))
       .filter(({ type }) => type !== 'lull')
       .map(({ timeMs, type, window }) => ({
-        time: formatTime(timeMs),
+        time: formatIsoTime(timeMs),
         type,
         windowStart: formatEdge(window?.startTimeMs),
         windowEnd: formatEdge(window?.endTimeMs),
       })),
     peaks: findPeaks(point, from, to).map(({ timeMs, signedSpeedMps }) => ({
-      time: formatTime(timeMs),
+      time: formatIsoTime(timeMs),
       signedSpeedKn: toRoundedKnots(signedSpeedMps),
     })),
     tides: findTideEvents(point, from, to).map(({ timeMs, type, heightM }) => ({
-      time: formatTime(timeMs),
+      time: formatIsoTime(timeMs),
       type,
       heightM: roundToDecimals(heightM, 3),
     })),

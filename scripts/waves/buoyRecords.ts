@@ -9,7 +9,7 @@ import { SECOND_MS } from '@/time/durations';
 
 import { createNumberSchema, timeSchema } from '../parseOptions';
 
-export interface Buoy extends Position {
+interface Buoy extends Position {
   name: string;
 }
 
@@ -34,7 +34,7 @@ const rowSchema = z.object({
   winddirect: createNumberSchema(0, 360),
 });
 
-export interface BuoyRecord {
+interface BuoyRecord {
   timeMs: number;
   heightM: number;
   periodS: number;
@@ -49,9 +49,9 @@ export interface BuoyFile {
 }
 
 function findBuoyForFile(filePath: string): Buoy {
-  const normalise = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
-  const fileName = normalise(path.basename(filePath));
-  const buoy = BUOYS.find(({ name }) => fileName.includes(normalise(name)));
+  const normaliseName = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
+  const fileName = normaliseName(path.basename(filePath));
+  const buoy = BUOYS.find(({ name }) => fileName.includes(normaliseName(name)));
   if (buoy) return buoy;
   const names = BUOYS.map(({ name }) => name).join(', ');
   throw new Error(`The name of "${filePath}" must contain one of these buoys: ${names}.`);

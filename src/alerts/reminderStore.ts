@@ -48,7 +48,7 @@ export function removeReminder(targetId: string, slackTimeMs: number): Promise<b
 
 /** Drops the reminders that are due, and moves the others to `leadMin` where that is still ahead. */
 export async function updateReminders(leadMin: number, nowMs: number): Promise<void> {
-  const update = (reminders: Reminder[]): Reminder[] =>
+  const updateReminders = (reminders: Reminder[]): Reminder[] =>
     reminders
       .filter(({ fireAtMs }) => fireAtMs > nowMs)
       .map((reminder) => {
@@ -56,8 +56,8 @@ export async function updateReminders(leadMin: number, nowMs: number): Promise<v
         return fireAtMs > nowMs ? { ...reminder, fireAtMs } : reminder;
       });
   const reminders = remindersRecord.state.value;
-  if (JSON.stringify(update(reminders)) !== JSON.stringify(reminders)) {
-    await remindersRecord.apply(update);
+  if (JSON.stringify(updateReminders(reminders)) !== JSON.stringify(reminders)) {
+    await remindersRecord.apply(updateReminders);
   }
 }
 

@@ -7,7 +7,7 @@ export interface GpxWaypoint extends Position {
   name: string;
 }
 
-export interface GpxTrackPoint extends Position {
+interface GpxTrackPoint extends Position {
   timeMs: number;
 }
 

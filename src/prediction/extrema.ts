@@ -142,20 +142,20 @@ export function collectExtrema<Result>(
 }
 
 /**
- * Whether the series retreats from `origin` by `prominence` on both sides before it passes it.
+ * Whether the series departs from `origin` by `prominence` on both sides before it passes that value.
  * Prominent minima and maxima alternate.
  */
 export function isProminent(series: IndexedSeries, origin: Extremum, prominence: number): boolean {
   const { toMagnitude } = series;
   const sign = origin.isMaximum ? -1 : 1;
   const magnitude = toMagnitude(origin.value);
-  const getRetreat = (value: number): number => sign * (toMagnitude(value) - magnitude);
-  const retreatsTowards = (direction: Direction): boolean => {
+  const getDeparture = (value: number): number => sign * (toMagnitude(value) - magnitude);
+  const hasProminenceTowards = (direction: Direction): boolean => {
     const decisive = findNeighbour(series, origin, direction, ({ value }) => {
-      const retreat = getRetreat(value);
-      return retreat < 0 || retreat >= prominence;
+      const departure = getDeparture(value);
+      return departure < 0 || departure >= prominence;
     });
-    return decisive !== null && getRetreat(decisive.value) > 0;
+    return decisive !== null && getDeparture(decisive.value) > 0;
   };
-  return retreatsTowards(1) && retreatsTowards(-1);
+  return hasProminenceTowards(1) && hasProminenceTowards(-1);
 }

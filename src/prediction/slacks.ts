@@ -33,7 +33,7 @@ export interface SlackOutlook {
   openWindow: SlackWindow | null;
 }
 
-/** Whether the lull's window already has a turn or a slower lull to stand for it. */
+/** Whether the lull's window also holds a turn or a slower lull, which represents it. */
 function isRedundantLull(point: PredictionPoint, lull: Extremum, window: SlackWindow): boolean {
   const toMinute = (timeMs: number | null, reachMin: number): number =>
     timeMs === null ? lull.minute + reachMin : timeMs / MINUTE_MS;

@@ -2,7 +2,7 @@ import { getStream, type Stream } from '@/prediction/current';
 import { type Direction, type Extremum, findNeighbour, isProminent } from '@/prediction/extrema';
 import { getFlowSeries, type PredictionPoint } from '@/prediction/predictionPoint';
 
-/** A rise or dip in speed under this share of the point's RMS speed is a ripple in the curve. */
+/** A rise or dip in speed under this share of the point's RMS speed is not a slack or a peak. */
 export const RELATIVE_PROMINENCE = 0.05;
 
 /** `lull` is a minimum after which the same stream resumes. */

@@ -7,10 +7,10 @@ export interface LocationFix extends Position {
 }
 
 /** `disabled`: location is off for the whole phone. `approximate`: precise location is withheld. */
-export type LocationAvailability = 'available' | 'disabled' | 'approximate';
+type LocationAvailability = 'available' | 'disabled' | 'approximate';
 
 /** Whether fixes continue to arrive while the screen is off or another app is in front. */
-export type LocationUpdateMode = 'background' | 'foregroundOnly';
+type LocationUpdateMode = 'background' | 'foregroundOnly';
 
 export type FixHandler = (fixes: LocationFix[]) => Promise<void>;
 

@@ -4,7 +4,7 @@ export type SlackListRow =
   | { type: 'heading'; id: string; bay: Target['bay'] }
   | { type: 'target'; id: string; target: Target };
 
-/** Up to this many spots lead the list. More would bury the sites, so they follow them. */
+/** Up to this many spots precede the sites. More follow them, to keep the sites in view. */
 const MAX_LEADING_SPOT_COUNT = 5;
 
 function isListed(target: Target, isFollowedOnly: boolean): boolean {

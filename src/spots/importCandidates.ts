@@ -7,7 +7,7 @@ import {
   type Position,
 } from '@/prediction/geometry';
 
-export type CandidateFlag =
+type CandidateFlag =
   | { type: 'invalidPosition' | 'outsideBays' }
   | { type: 'alreadySaved' | 'repeatedInFile'; otherName: string };
 

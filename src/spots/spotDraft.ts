@@ -4,7 +4,7 @@ import { type Axis, formatCoordinate, parseCoordinate, parsePosition } from '@/u
 
 import type { SpotValues } from './spotActions';
 
-export interface CoordinateDraft {
+interface CoordinateDraft {
   text: string;
   /** Null while `text` is invalid. Text that was not typed is rounded; this value is not. */
   valueDeg: number | null;

@@ -6,7 +6,7 @@ import { createSafeFileName } from '@/services/fileSharer';
 import { useServices } from '@/services/services';
 
 /** An export that is too large to import again, offered as files within the import limit. */
-export interface ExportParts {
+interface ExportParts {
   spots: readonly GpxWaypoint[];
   partCount: number;
   nextPartIndex: number;

@@ -49,7 +49,7 @@ export function createStoredRecord<Value extends object>({
   /** The updates that `apply` has published while `entryStatus` is `unread`. */
   let unmergedUpdates: Update<Value>[] = [];
 
-  function publish(value: Value): void {
+  function publishValue(value: Value): void {
     state.value = ref(value);
   }
 
@@ -85,7 +85,7 @@ export function createStoredRecord<Value extends object>({
     if (entryStatus !== 'unread') return;
     const storedValue = await readEntry();
     if (!storedValue) return;
-    publish(unmergedUpdates.reduce<Value>((value, update) => update(value), storedValue));
+    publishValue(unmergedUpdates.reduce<Value>((value, update) => update(value), storedValue));
     unmergedUpdates = [];
   }
 
@@ -115,7 +115,7 @@ export function createStoredRecord<Value extends object>({
       enqueue(async () => {
         const storedValue = await readEntry();
         unmergedUpdates = [];
-        publish(storedValue ?? defaultValue);
+        publishValue(storedValue ?? defaultValue);
         if (entryStatus === 'valid') return;
         const subject = storedValue ? `Some of your ${label}` : `Your ${label}`;
         reportFault(`${subject} could not be read. The saved copy has been kept.`);
@@ -125,11 +125,11 @@ export function createStoredRecord<Value extends object>({
         await mergeUnreadEntry();
         const value = update(state.value);
         const isWritten = await writeEntry(value);
-        if (isWritten) publish(value);
+        if (isWritten) publishValue(value);
         return isWritten;
       }),
     apply: (update) => {
-      publish(update(state.value));
+      publishValue(update(state.value));
       if (entryStatus === 'unread') unmergedUpdates.push(update);
       return enqueue(async () => {
         await mergeUnreadEntry();

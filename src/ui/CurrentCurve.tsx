@@ -5,7 +5,7 @@ import Svg, { Circle, ClipPath, Defs, G, Line, Path, Rect } from 'react-native-s
 import { usePalette } from './theme';
 import { useLayoutWidth } from './useLayoutWidth';
 
-export interface CurveSpan {
+interface CurveSpan {
   startTimeMs: number;
   endTimeMs: number;
 }

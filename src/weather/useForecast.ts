@@ -7,8 +7,6 @@ import { clockStore } from '@/services/clockStore';
 import { isForecastStale } from './forecastAge';
 import { addForecastListener, getForecastGrid, refreshStore } from './forecastStore';
 
-export { refreshForecast } from './forecastStore';
-
 export interface Forecast {
   /** Null when no forecast is stored or its run is more than 48 hours old. */
   grid: WeatherGrid | null;

@@ -9,7 +9,7 @@ const expectNear = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 3), lon: expect
 const listMessageTypes = (page) =>
   page.evaluate(() => window.postedMessages.map(({ message }) => message.type));
 
-async function drag(page, from, to) {
+async function dragPointer(page, from, to) {
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
   await page.mouse.move(to.x, to.y, { steps: 3 });
@@ -82,7 +82,7 @@ test('a long press reports its position and is not also a tap', async () => {
 test('dragging the pin reports where its tip ends', async () => {
   const { page } = await openHeads({ type: 'setDraftPin', position: HEADS_CAMERA });
   const [from, to] = [HEADS_CAMERA, OPEN_SEA].map(getScreenPoint);
-  await drag(page, { x: from.x, y: from.y - 30 }, { x: to.x, y: to.y - 30 });
+  await dragPointer(page, { x: from.x, y: from.y - 30 }, { x: to.x, y: to.y - 30 });
   const messages = await page.evaluate(() => window.postedMessages.map(({ message }) => message));
   expect(messages.at(-1)).toEqual({
     type: 'dragSpot',

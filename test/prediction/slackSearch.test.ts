@@ -18,26 +18,28 @@ const MAX_AMPLITUDES = {
   ...{ MK3: 0.1, M4: 0.4, MS4: 0.15, '2MK5': 0.1, M6: 0.2, M8: 0.05 },
 };
 
-const between = (min: number, max: number) =>
+const createNumberArbitrary = (min: number, max: number) =>
   fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((step) => min + ((max - min) * step) / 1e6);
-const harmonics = (scale: number) =>
+const createHarmonicsArbitrary = (scale: number) =>
   fc.record({
-    mean: between(-0.6 * scale, 0.6 * scale),
+    mean: createNumberArbitrary(-0.6 * scale, 0.6 * scale),
     ...Object.fromEntries(
       Object.entries(MAX_AMPLITUDES).map(([name, max]) => [
         name,
-        fc.tuple(between(0, max * scale), between(0, 360)),
+        fc.tuple(createNumberArbitrary(0, max * scale), createNumberArbitrary(0, 360)),
       ]),
     ),
   }) as fc.Arbitrary<Harmonics>;
 /** From a straight channel to a rotary current. */
 const node = fc
   .constantFrom(0, 0.05, 0.5)
-  .chain((crossScale) => fc.record({ east: harmonics(1), north: harmonics(crossScale) }));
-const startTime = between(Date.UTC(2020, 0), Date.UTC(2050, 0)).map(
+  .chain((crossScale) =>
+    fc.record({ east: createHarmonicsArbitrary(1), north: createHarmonicsArbitrary(crossScale) }),
+  );
+const startTime = createNumberArbitrary(Date.UTC(2020, 0), Date.UTC(2050, 0)).map(
   (timeMs) => Math.floor(timeMs / MINUTE_MS) * MINUTE_MS,
 );
-const limit = between(0.05, 1);
+const limit = createNumberArbitrary(0.05, 1);
 
 describe('the slack search', () => {
   it('finds the same turns as 1-minute stepping', () => {
@@ -108,20 +110,24 @@ describe('the harmonic sum', () => {
     const getBasis = createHarmonicBasis(names);
     const getValue = createScalarSeries(names, terms);
     fc.assert(
-      fc.property(startTime, fc.array(between(-5000, 5000)), (startTimeMs, offsetsMin) => {
-        for (const minute of offsetsMin.map((offset) => startTimeMs / MINUTE_MS + offset)) {
-          const basis = getBasis(minute * MINUTE_MS);
-          const expected = terms.reduce((sum, term, index) => sum + term * basis[index], 0);
-          expect(Math.abs(getValue(minute) - expected)).toBeLessThan(5e-4);
-        }
-      }),
+      fc.property(
+        startTime,
+        fc.array(createNumberArbitrary(-5000, 5000)),
+        (startTimeMs, offsetsMin) => {
+          for (const minute of offsetsMin.map((offset) => startTimeMs / MINUTE_MS + offset)) {
+            const basis = getBasis(minute * MINUTE_MS);
+            const expected = terms.reduce((sum, term, index) => sum + term * basis[index], 0);
+            expect(Math.abs(getValue(minute) - expected)).toBeLessThan(5e-4);
+          }
+        },
+      ),
       OPTIONS,
     );
   });
 
   it('agrees with @neaps/tide-predictor to within 5 mm/s, quantisation included', () => {
     fc.assert(
-      fc.property(harmonics(1), startTime, (east, timeMs) => {
+      fc.property(createHarmonicsArbitrary(1), startTime, (east, timeMs) => {
         const { mean, ...pairs } = east as { mean: number } & Record<string, [number, number]>;
         const peer = createTidePredictor(
           Object.entries(pairs).map(([name, [amplitude, phase]]) => ({ name, amplitude, phase })),

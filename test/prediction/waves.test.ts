@@ -129,7 +129,7 @@ describe('the fetch table', () => {
 describe('the sea state', () => {
   const OPEN_ARC: SeaArc = { centreDeg: 210, widthDeg: 180 };
   const SWELL = { heightM: 2, periodS: 12, fromDeg: 210 };
-  const predict = (input: Partial<SeaStateInput> = {}, seaArc: SeaArc | null = null) =>
+  const predictSeaState = (input: Partial<SeaStateInput> = {}, seaArc: SeaArc | null = null) =>
     getSeaState(
       { ...LAKE, seaArc },
       {
@@ -143,45 +143,45 @@ describe('the sea state', () => {
     )!;
 
   it('is higher and shorter against a current', () => {
-    const opposed = predict({ current: { speedMps: 1, directionDeg: 270 } });
-    expect(opposed.heightM).toBeGreaterThan(predict().heightM);
-    expect(opposed.wavelengthM).toBeLessThan(predict().wavelengthM);
+    const opposed = predictSeaState({ current: { speedMps: 1, directionDeg: 270 } });
+    expect(opposed.heightM).toBeGreaterThan(predictSeaState().heightM);
+    expect(opposed.wavelengthM).toBeLessThan(predictSeaState().wavelengthM);
   });
 
   it('is lower with a following current', () => {
-    const followed = predict({ current: { speedMps: 1, directionDeg: 90 } });
-    expect(followed.heightM).toBeLessThan(predict().heightM);
+    const followed = predictSeaState({ current: { speedMps: 1, directionDeg: 90 } });
+    expect(followed.heightM).toBeLessThan(predictSeaState().heightM);
   });
 
   it('adds the tide to the depth along the fetch', () => {
-    const { heightM, fetchM } = predict({ tideHeightM: 2 });
+    const { heightM, fetchM } = predictSeaState({ tideHeightM: 2 });
     expect(heightM).toBeCloseTo(growWindSea(12, fetchM, 10).heightM, 5);
   });
 
   it('is limited by breaking', () => {
-    expect(predict({ depthM: -0.5, tideHeightM: 1 }).heightM).toBeCloseTo(0.3);
+    expect(predictSeaState({ depthM: -0.5, tideHeightM: 1 }).heightM).toBeCloseTo(0.3);
   });
 
   it('is flat in a calm', () => {
-    expect(predict({ wind: { speedMps: 0, fromDeg: 0 } })).toMatchObject({
+    expect(predictSeaState({ wind: { speedMps: 0, fromDeg: 0 } })).toMatchObject({
       heightM: 0,
       periodS: 0,
     });
   });
 
   it('adds the energy of swell and takes its period', () => {
-    expect(predict({ swell: SWELL }, OPEN_ARC)).toMatchObject({
-      heightM: expect.closeTo(Math.hypot(2, predict().heightM)),
+    expect(predictSeaState({ swell: SWELL }, OPEN_ARC)).toMatchObject({
+      heightM: expect.closeTo(Math.hypot(2, predictSeaState().heightM)),
       periodS: 12,
     });
   });
 
   it('is unknown where swell reaches but is missing', () => {
-    expect(predict({ swell: null }, OPEN_ARC)).toBeNull();
+    expect(predictSeaState({ swell: null }, OPEN_ARC)).toBeNull();
   });
 
   it('ignores swell in sheltered water', () => {
-    expect(predict({ swell: SWELL })).toEqual(predict());
+    expect(predictSeaState({ swell: SWELL })).toEqual(predictSeaState());
   });
 
   it('is finite and never negative', () => {
@@ -197,7 +197,9 @@ describe('the sea state', () => {
     });
     fc.assert(
       fc.property(input, (values) =>
-        Object.values(predict(values, OPEN_ARC)).every((value) => value >= 0 && value < Infinity),
+        Object.values(predictSeaState(values, OPEN_ARC)).every(
+          (value) => value >= 0 && value < Infinity,
+        ),
       ),
       { seed: 6, numRuns: 500 },
     );

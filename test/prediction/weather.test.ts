@@ -13,14 +13,14 @@ import { convertKnotsToMps } from '@/units/speed';
 import { createSyntheticPoint, loadBundledFetchTable, OPEN_WATER } from '../support/tidalModels';
 
 const RUN_TIME = Date.UTC(2027, 2, 10);
-const atHour = (hour: number) => RUN_TIME + hour * HOUR_MS;
+const getHourTimeMs = (hour: number) => RUN_TIME + hour * HOUR_MS;
 
 type CellValues = (cell: { lat: number; lon: number; hour: number }) => Partial<WeatherCell>;
 
 /** A westerly of 8 m/s unless `getValues` says otherwise. */
 function createGrid(getValues: CellValues = () => ({})): WeatherGrid {
   const hours = Array.from({ length: 55 }, (_, hour) => ({
-    validTimeMs: atHour(hour),
+    validTimeMs: getHourTimeMs(hour),
     cells: [-38, -38.25, -38.5].flatMap((lat) =>
       [144.75, 145].map((lon) => ({
         ...{ lat, lon, u10Mps: 8, v10Mps: 0, gustMps: 11, capeJPerKg: 100 },
@@ -44,7 +44,7 @@ describe('sampleWeather', () => {
     const grid = createGrid(({ lat, lon, hour }) => ({
       capeJPerKg: 4 * lat + 8 * lon + 100 * hour,
     }));
-    expect(sampleWeather(grid, OPEN_WATER, atHour(1.25))!.capeJPerKg).toBeCloseTo(
+    expect(sampleWeather(grid, OPEN_WATER, getHourTimeMs(1.25))!.capeJPerKg).toBeCloseTo(
       4 * OPEN_WATER.lat + 8 * OPEN_WATER.lon + 125,
     );
   });
@@ -125,16 +125,16 @@ describe('conditions', () => {
   const fetchTable = loadBundledFetchTable();
 
   it('joins consecutive flagged hours into one episode', () => {
-    expect(findWindAgainstCurrentSpans(point, createGrid(), RUN_TIME, atHour(24))).toEqual([
-      { startTimeMs: atHour(4), endTimeMs: atHour(9) },
-      { startTimeMs: atHour(16), endTimeMs: atHour(21) },
+    expect(findWindAgainstCurrentSpans(point, createGrid(), RUN_TIME, getHourTimeMs(24))).toEqual([
+      { startTimeMs: getHourTimeMs(4), endTimeMs: getHourTimeMs(9) },
+      { startTimeMs: getHourTimeMs(16), endTimeMs: getHourTimeMs(21) },
     ]);
   });
 
   it('keeps the onset of an episode that began before the range', () => {
-    expect(findWindAgainstCurrentSpans(point, createGrid(), atHour(6.5), atHour(7))).toEqual([
-      { startTimeMs: atHour(4), endTimeMs: atHour(9) },
-    ]);
+    expect(
+      findWindAgainstCurrentSpans(point, createGrid(), getHourTimeMs(6.5), getHourTimeMs(7)),
+    ).toEqual([{ startTimeMs: getHourTimeMs(4), endTimeMs: getHourTimeMs(9) }]);
   });
 
   it.each([
@@ -142,29 +142,37 @@ describe('conditions', () => {
     [9, 0],
   ])('finds, in a uniform wind of %d kn, %d episode in 12 hours', (windKn, expected) => {
     const grid = createGrid(() => ({ u10Mps: convertKnotsToMps(windKn) }));
-    expect(findWindAgainstCurrentSpans(point, grid, RUN_TIME, atHour(12))).toHaveLength(expected);
+    expect(findWindAgainstCurrentSpans(point, grid, RUN_TIME, getHourTimeMs(12))).toHaveLength(
+      expected,
+    );
   });
 
   it('lists no hour past 48 hours from the run', () => {
-    const hours = getHourlyConditions(point, fetchTable, createGrid(), atHour(47), atHour(60));
-    expect(hours.map(({ timeMs }) => timeMs)).toEqual([atHour(47), atHour(48)]);
+    const hours = getHourlyConditions(
+      point,
+      fetchTable,
+      createGrid(),
+      getHourTimeMs(47),
+      getHourTimeMs(60),
+    );
+    expect(hours.map(({ timeMs }) => timeMs)).toEqual([getHourTimeMs(47), getHourTimeMs(48)]);
   });
 
   it('has unknown waves and no flag when the wind is unknown', () => {
     const grid = createGrid(() => ({ u10Mps: null }));
-    expect(getConditions(point, fetchTable, grid, atHour(6))).toMatchObject({
+    expect(getConditions(point, fetchTable, grid, getHourTimeMs(6))).toMatchObject({
       wind: null,
       waves: null,
       isWindAgainstCurrent: false,
-      current: getCurrent(point, atHour(6)),
+      current: getCurrent(point, getHourTimeMs(6)),
     });
   });
 
   it('draws on the map what a spot at the same position reports', () => {
     const field = createConditionsField(createCurrentField(point.model), fetchTable);
-    updateConditionsField(field, createGrid(), atHour(6));
+    updateConditionsField(field, createGrid(), getHourTimeMs(6));
     const spot = getPredictionPoint(point.model, field.currentField.bays[0].nodePositions[0])!;
-    const { waves } = getConditions(spot, fetchTable, createGrid(), atHour(6))!;
+    const { waves } = getConditions(spot, fetchTable, createGrid(), getHourTimeMs(6))!;
     expect(field.bays[0].waveHeightsM[0]).toBeCloseTo(waves!.heightM, 3);
     expect(field.bays[0].windAgainstCurrentFlags[0]).toBe(1);
   });

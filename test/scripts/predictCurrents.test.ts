@@ -6,10 +6,10 @@ import { createUniformTidalModel } from '../support/tidalModels';
 
 const MODEL = createUniformTidalModel({ east: { S2: [1, 0] }, level: { mean: 1, S2: [0.5, 90] } });
 const RANGE = '--from 2027-03-10T00:00Z --to 2027-03-10T07:00Z';
-const predict = (args: string, model = MODEL) => createCurrentsReport(model, args.split(' '));
+const createReport = (args: string, model = MODEL) => createCurrentsReport(model, args.split(' '));
 
 it('reports a position in the documented shape', () => {
-  expect(predict(`--lat=-38.1 --lon=144.85 ${RANGE}`)).toEqual([
+  expect(createReport(`--lat=-38.1 --lon=144.85 ${RANGE}`)).toEqual([
     {
       id: null,
       lat: -38.1,
@@ -33,23 +33,23 @@ it('reports a position in the documented shape', () => {
 });
 
 it('reports every site for "all"', () => {
-  expect(predict(`--site all ${RANGE}`)).toHaveLength(14);
+  expect(createReport(`--site all ${RANGE}`)).toHaveLength(14);
 });
 
 it('gives null for a window edge that does not exist', () => {
-  const [{ slacks }] = predict(`--site the-rip ${RANGE} --limit 2`);
+  const [{ slacks }] = createReport(`--site the-rip ${RANGE} --limit 2`);
   expect(slacks[0]).toMatchObject({ windowStart: null, windowEnd: null });
 });
 
 it('does not list a lull as a turn', () => {
   const eddy = createUniformTidalModel({ east: { mean: 0.6, S2: [0.5, 0] } });
-  expect(predict(`--site the-rip ${RANGE}`, eddy)[0].slacks).toEqual([]);
+  expect(createReport(`--site the-rip ${RANGE}`, eddy)[0].slacks).toEqual([]);
 });
 
 it('accepts a zone offset, fractional seconds and a date alone', () => {
-  expect(predict('--site the-rip --from 2027-03-10T11:00:00.000+11:00 --to 2027-03-11')).toEqual(
-    predict('--site the-rip --from 2027-03-10T00:00Z --to 2027-03-11T00:00Z'),
-  );
+  expect(
+    createReport('--site the-rip --from 2027-03-10T11:00:00.000+11:00 --to 2027-03-11'),
+  ).toEqual(createReport('--site the-rip --from 2027-03-10T00:00Z --to 2027-03-11T00:00Z'));
 });
 
 it.each([
@@ -71,7 +71,7 @@ it.each([
   ['--site all --from 2027-03-11 --to 2027-03-10', '--to must not be before --from.'],
   ['--site all --from 2027-01-01 --to 2127-01-01', 'the limit is 3660.'],
 ])('rejects %s', (args, message) => {
-  expect(() => predict(args)).toThrow(message);
+  expect(() => createReport(args)).toThrow(message);
 });
 
 describe('the command', () => {

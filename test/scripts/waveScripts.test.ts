@@ -9,10 +9,10 @@ const TABLE = loadBundledFetchTable();
 
 describe('predict-waves', () => {
   const AT_THE_RIP = '--lat=-38.303 --lon=144.626 --time 2027-03-10T06:00Z';
-  const predict = (args: string) => createWavesReport(MODEL, TABLE, args.split(' '));
+  const createReport = (args: string) => createWavesReport(MODEL, TABLE, args.split(' '));
 
   it('reports the wind sea alone by default', () => {
-    expect(predict(`${AT_THE_RIP} --wind-kn 15 --wind-from 200`)).toEqual({
+    expect(createReport(`${AT_THE_RIP} --wind-kn 15 --wind-from 200`)).toEqual({
       heightM: expect.any(Number),
       periodS: expect.any(Number),
       fetchKm: expect.closeTo(100, -1),
@@ -22,7 +22,7 @@ describe('predict-waves', () => {
 
   it('adds a given swell', () => {
     const swell = '--swell-height-m 2 --swell-period-s 13 --swell-from 210';
-    const report = predict(`${AT_THE_RIP} --wind-kn 0 --wind-from 0 ${swell}`);
+    const report = createReport(`${AT_THE_RIP} --wind-kn 0 --wind-from 0 ${swell}`);
     expect(report.heightM).toBeGreaterThan(2);
     expect(report.periodS).toBe(13);
   });
@@ -33,7 +33,7 @@ describe('predict-waves', () => {
     [`${AT_THE_RIP} --wind-kn 5 --wind-from 0 --swell-height-m 2`, 'Give all of --swell-height-m'],
     ['--lat=0 --lon=0 --time 2027-03-10 --wind-kn 5 --wind-from 0', 'No current data here.'],
   ])('rejects %s', (args, message) => {
-    expect(() => predict(args)).toThrow(message);
+    expect(() => createReport(args)).toThrow(message);
   });
 });
 

@@ -14,7 +14,7 @@ import { createSpots, failNextWrite, listStoredNames, readStoredValue } from './
 const NEW_SPOT_URL = '/spot-edit?lat=-38.29&lon=144.72';
 const REEF_URL = '/spot-edit?id=reef-a';
 
-async function navigate(action: () => void) {
+async function runNavigation(action: () => void) {
   act(action);
   await advanceTimers();
 }
@@ -95,7 +95,7 @@ describe('the position', () => {
   test('follows the dragged pin', async () => {
     const { services } = await renderApp(NEW_SPOT_URL);
     const position = { lat: -38.25, lon: 144.75 };
-    await navigate(() =>
+    await runNavigation(() =>
       services.mapPage.postMessage({ type: 'dragSpot', position, isFinal: true }),
     );
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('38° 15.000′ S');
@@ -186,7 +186,7 @@ describe('a stored spot', () => {
 
   test('closes its detail when it is deleted from there', async () => {
     const { app } = await renderApp('/site/reef-a');
-    await navigate(() => router.push(REEF_URL));
+    await runNavigation(() => router.push(REEF_URL));
     await pressButton('Delete spot');
     expect(app.getPathname()).toBe('/');
   });

@@ -2,7 +2,7 @@
 import type { ColorScheme } from '@/ui/palette';
 import { convertKnotsToMps } from '@/units/speed';
 
-export interface ColorStop {
+interface ColorStop {
   /** In the SI unit of the ramp's quantity. */
   value: number;
   color: string;

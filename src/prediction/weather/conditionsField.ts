@@ -12,7 +12,7 @@ import type { WeatherGrid } from '@/prediction/weather/weatherGrid';
 import { sampleWeather } from '@/prediction/weather/weatherSample';
 
 /** Each array has one entry for each node of the bay's current grid. */
-export interface BayConditions {
+interface BayConditions {
   /** NaN where the height is unknown or the bank is dry. */
   waveHeightsM: Float32Array;
   windAgainstCurrentFlags: Uint8Array;

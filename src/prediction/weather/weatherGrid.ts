@@ -13,7 +13,7 @@ export interface WeatherCell extends Position {
   swellFromDeg: number | null;
 }
 
-export interface WeatherHour {
+interface WeatherHour {
   validTimeMs: number;
   /** A rectilinear grid, in the same order in every hour. */
   cells: readonly WeatherCell[];

@@ -38,15 +38,15 @@ function createBasin({
   return { state, getIndex };
 }
 
-function advance(state, durationS, getBoundaryLevels = () => [], onStep = () => {}) {
+function advanceState(state, durationS, getBoundaryLevels = () => [], onStep = () => {}) {
   for (let timeS = STEP_S; timeS <= durationS; timeS += STEP_S) {
     advanceStep(state, getBoundaryLevels(timeS));
     onStep(timeS);
   }
 }
 
-const repeat = (count, value) => Array(count).fill(value);
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const repeatValue = (count, value) => Array(count).fill(value);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 test('a tide in a closed channel of stretched cells is the standing wave cos(kx) / cos(kL)', () => {
   const widths = Array.from({ length: 60 }, (_, column) => 300 * 1.03 ** column);
@@ -57,7 +57,7 @@ test('a tide in a closed channel of stretched cells is the standing wave cos(kx)
   const getRamp = (timeS) => (1 - Math.cos(Math.PI * Math.min(1, timeS / (4 * periodS)))) / 2;
   let amplitude = 0;
 
-  advance(
+  advanceState(
     state,
     6 * periodS,
     (timeS) => [0.01 * getRamp(timeS) * Math.sin(frequency * timeS)],
@@ -67,7 +67,7 @@ test('a tide in a closed channel of stretched cells is the standing wave cos(kx)
     },
   );
 
-  const length = sum(widths) - widths[0] / 2;
+  const length = sumValues(widths) - widths[0] / 2;
   const expected = (0.01 * Math.cos((waveNumber * widths[59]) / 2)) / Math.cos(waveNumber * length);
   expect(amplitude / expected).toBeCloseTo(1, 2);
 });
@@ -99,14 +99,14 @@ describe('a wave that runs up a beach in a closed basin', () => {
   test('conserves volume', () => {
     const { state, getWaterDepth } = createBeach();
     const getVolume = () =>
-      sum(
+      sumValues(
         heights.flatMap((height, row) =>
           widths.map((width, column) => width * height * getWaterDepth(column, row)),
         ),
       );
     const initialVolume = getVolume();
 
-    advance(state, 7200);
+    advanceState(state, 7200);
 
     expect(getVolume() / initialVolume).toBeCloseTo(1, 7);
   });
@@ -115,7 +115,7 @@ describe('a wave that runs up a beach in a closed basin', () => {
     const { state, getWaterDepth } = createBeach();
     const depths = [];
 
-    advance(state, 7200, undefined, () => depths.push(getWaterDepth(27, 0)));
+    advanceState(state, 7200, undefined, () => depths.push(getWaterDepth(27, 0)));
 
     expect(depths[0]).toBe(0);
     expect(Math.max(...depths)).toBeGreaterThan(0.1);
@@ -124,23 +124,26 @@ describe('a wave that runs up a beach in a closed basin', () => {
 });
 
 test('water at rest beside a dry bank stays at rest', () => {
-  const { state } = createBasin({ widths: repeat(10, 100), getDepth: (column) => 4.5 - column });
+  const { state } = createBasin({
+    widths: repeatValue(10, 100),
+    getDepth: (column) => 4.5 - column,
+  });
 
-  advance(state, 600);
+  advanceState(state, 600);
 
   expect(state.faces.fluxesM3ps.every((flux) => flux === 0)).toBe(true);
 });
 
 describe('steady flow down a channel', () => {
   function createSteadyFlow(options) {
-    const heights = repeat(5, 200);
+    const heights = repeatValue(5, 200);
     const basin = createBasin({
-      widths: repeat(61, 200),
+      widths: repeatValue(61, 200),
       heights,
       openColumns: [0, 60],
       ...options,
     });
-    advance(basin.state, 40_000, () => [...repeat(5, 0.05), ...repeat(5, -0.05)]);
+    advanceState(basin.state, 40_000, () => [...repeatValue(5, 0.05), ...repeatValue(5, -0.05)]);
     return {
       getLevel: (column, row = 2) => basin.state.levelsM[basin.getIndex(column, row)],
       getSpeed: (column) => getEastVelocityMps(basin.state, basin.getIndex(column, 2)),

@@ -7,7 +7,7 @@ import { useAppColorScheme, usePalette } from '@/ui/theme';
 
 import type { LegendClass } from '../../protocol/legends';
 
-export type SwatchKind = 'fill' | 'hatch' | 'line' | 'dashes';
+type SwatchKind = 'fill' | 'hatch' | 'line' | 'dashes';
 
 export interface LegendEntry extends LegendClass {
   kind?: SwatchKind;
