@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 interface ReactFiber {
   return: ReactFiber | null;
-  memoizedProps?: { maxFontSizeMultiplier?: number };
+  memoizedProps?: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
 }
 
 /**
@@ -17,7 +17,8 @@ export async function scaleText(page: Page, textScale: number): Promise<void> {
         key.startsWith('__reactFiber'),
       )?.[1];
       while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-      const maxScale = fiber?.memoizedProps?.maxFontSizeMultiplier ?? 1;
+      const { allowFontScaling = true, maxFontSizeMultiplier = 1 } = fiber?.memoizedProps ?? {};
+      const maxScale = allowFontScaling ? maxFontSizeMultiplier : 1;
       fontSizes.set(
         element,
         parseFloat(getComputedStyle(element).fontSize) * Math.min(scale, maxScale),

@@ -22,7 +22,7 @@ interface ActionButtonProps {
 const COLORS: Record<ButtonKind, { background?: ColorRole; foreground: ColorRole }> = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'fill', foreground: 'text' },
-  destructive: { background: 'card', foreground: 'danger' },
+  destructive: { background: 'fill', foreground: 'danger' },
   plain: { foreground: 'accent' },
 };
 

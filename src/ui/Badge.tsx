@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { applyOpacity, type ColorRole } from './palette';
+import { type ColorRole, getTintColor } from './palette';
 import { RADII, usePalette } from './theme';
 
 interface BadgeProps {
@@ -13,7 +13,7 @@ interface BadgeProps {
 }
 
 export function Badge({ label, color = 'secondaryText', icon }: BadgeProps): ReactElement {
-  const backgroundColor = applyOpacity(usePalette()[color], 0.1);
+  const backgroundColor = getTintColor(usePalette(), color);
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} color={color} />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { applyOpacity, type ColorRole } from './palette';
+import { type ColorRole, getTintColor } from './palette';
 import { MIN_TOUCH_SIZE, RADII, usePalette } from './theme';
 import { Touchable } from './Touchable';
 
@@ -26,7 +26,7 @@ const TONES: Record<CalloutTone, { color: ColorRole; icon: IconName }> = {
 
 export function Callout({ tone = 'info', message, action, onDismiss }: CalloutProps): ReactElement {
   const { color, icon } = TONES[tone];
-  const backgroundColor = applyOpacity(usePalette()[color], 0.1);
+  const backgroundColor = getTintColor(usePalette(), color);
   return (
     <View style={[styles.callout, { backgroundColor }]}>
       <View style={styles.icon}>

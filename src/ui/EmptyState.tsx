@@ -40,7 +40,13 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: 10, paddingVertical: 28, paddingHorizontal: GUTTER },
+  container: {
+    alignItems: 'center',
+    gap: 10,
+    paddingTop: 14,
+    paddingBottom: 28,
+    paddingHorizontal: GUTTER,
+  },
   text: { textAlign: 'center', maxWidth: 340 },
   actions: { width: '100%', maxWidth: 340, gap: 8, marginTop: 8 },
 });

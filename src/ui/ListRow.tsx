@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { joinUnits } from './joinUnits';
 import type { ColorRole } from './palette';
 import { GUTTER } from './theme';
 import { Touchable } from './Touchable';
@@ -33,7 +34,7 @@ export function ListRow({
         <AppText>{title}</AppText>
         {subtitle && (
           <AppText variant="secondary" color="secondaryText">
-            {subtitle}
+            {joinUnits(subtitle)}
           </AppText>
         )}
       </View>

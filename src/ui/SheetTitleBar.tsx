@@ -9,8 +9,6 @@ import { GUTTER, MAX_CONTENT_WIDTH, usePalette } from './theme';
 
 export interface SheetTitleBarProps {
   title: string;
-  /** The smaller variant suits a long name beside several actions. */
-  titleVariant?: 'title' | 'headline';
   subtitle?: string;
   /** Icon buttons before the close button. */
   actions?: ReactNode;
@@ -19,21 +17,30 @@ export interface SheetTitleBarProps {
   onClose?(): void;
 }
 
+/** The title bar never scrolls, so a long title must leave room for the content. */
+const MAX_LARGE_TITLE_LENGTH = 20;
+const MAX_TITLE_FONT_SCALES = { title: 1.5, headline: 1.2 };
+
 export function SheetTitleBar({
   title,
-  titleVariant = 'title',
   subtitle,
   actions,
   toolbar,
   onClose = closeSheet,
 }: SheetTitleBarProps): ReactElement {
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title';
   return (
     // An iOS form sheet measures its first native child as the header, so it must not be flattened.
     <View collapsable={false} style={{ backgroundColor: usePalette().sheet }}>
       <View style={styles.content}>
         <View style={styles.row}>
           <View style={styles.titles}>
-            <AppText role="heading" variant={titleVariant} numberOfLines={4}>
+            <AppText
+              role="heading"
+              variant={titleVariant}
+              numberOfLines={4}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[titleVariant]}
+            >
               {title}
             </AppText>
             {subtitle && (

@@ -4,15 +4,10 @@ import { useSnapshot } from 'valtio';
 import { dismissStorageFault, storageFaultStore } from '@/storage/storageFaultStore';
 
 import { Callout } from './Callout';
-import { Card } from './Card';
 
 /** Shows the oldest storage fault that the user has not dismissed. */
 export function StorageFaultNotice(): ReactElement | null {
   const [message] = useSnapshot(storageFaultStore).messages;
   if (!message) return null;
-  return (
-    <Card>
-      <Callout tone="error" message={message} onDismiss={() => dismissStorageFault(message)} />
-    </Card>
-  );
+  return <Callout tone="error" message={message} onDismiss={() => dismissStorageFault(message)} />;
 }

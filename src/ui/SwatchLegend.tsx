@@ -16,7 +16,7 @@ export function SwatchLegend({
       {items.map(({ label, color }) => (
         <View key={label} style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: color, borderColor }]} />
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
             {label}
           </AppText>
         </View>

@@ -20,7 +20,9 @@ const LIGHT_PALETTE = {
   ebbText: '#A35000',
   slack: '#0F7838',
   warning: '#8A5A00',
-  danger: '#C7253A',
+  /** A tint of the light `warning` would be beige. */
+  warningFill: '#FDF0CC',
+  danger: '#C02237',
   track: '#D62F43',
   night: '#1B2A4A14',
   scrim: '#0B121A66',
@@ -50,6 +52,7 @@ const DARK_PALETTE: Palette = {
   ebbText: '#FFAB4A',
   slack: '#4CD97B',
   warning: '#F2D04B',
+  warningFill: '#37372C',
   danger: '#FF7377',
   track: '#FF5A5F',
   night: '#2B3F8040',
@@ -62,12 +65,25 @@ const DARK_PALETTE: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
+function formatChannel(value: number): string {
+  return Math.round(value).toString(16).padStart(2, '0');
+}
+
 /** Appends an alpha channel to a `#RRGGBB` colour. `opacity` is in the range 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
-  return (
-    color +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
+  return color + formatChannel(opacity * 255);
+}
+
+const TINT_OPACITY = 0.12;
+
+/** The background for text in `role`. It is opaque, so the contrast is the same on any surface. */
+export function getTintColor(palette: Palette, role: ColorRole): string {
+  if (role === 'warning') return palette.warningFill;
+  const channels = [1, 3, 5].map((index) => {
+    const [tint, base] = [palette[role], palette.card].map((color) =>
+      parseInt(color.slice(index, index + 2), 16),
+    );
+    return formatChannel(base + (tint - base) * TINT_OPACITY);
+  });
+  return `#${channels.join('')}`;
 }

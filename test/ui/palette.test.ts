@@ -1,4 +1,4 @@
-import { PALETTES } from '@/ui/palette';
+import { getTintColor, PALETTES } from '@/ui/palette';
 
 function getLuminance(color) {
   const [red, green, blue] = [1, 3, 5]
@@ -29,6 +29,14 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_scheme, palette) => 
       getContrast(palette[role], palette[surface]),
     );
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test.each(TEXT_ROLES)('%s has a contrast of 4.5 on its tint', (role) => {
+    expect(getContrast(palette[role], getTintColor(palette, role))).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test('danger has a contrast of 4.5 on fill', () => {
+    expect(getContrast(palette.danger, palette.fill)).toBeGreaterThanOrEqual(4.5);
   });
 
   test('onAccent has a contrast of 4.5 on accent', () => {

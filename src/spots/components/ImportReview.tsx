@@ -42,7 +42,9 @@ function getBadges({ name, position, flag }: ImportCandidate): PointBadge[] {
     case 'repeatedInFile':
       return [{ label: `Same position as ${flag.otherName}` }];
     case undefined:
-      return position && findBayAt(position) ? [] : [{ label: NO_CURRENT_DATA_MESSAGE }];
+      return position && findBayAt(position)
+        ? []
+        : [{ label: NO_CURRENT_DATA_MESSAGE, color: 'warning' }];
   }
 }
 
