@@ -32,3 +32,17 @@ export function createChartScale(day: DaySummary, limitMps: number, width: numbe
 export function getLabelLeft(x: number, labelWidth: number, plotWidth: number): number {
   return Math.min(Math.max(0, x - labelWidth / 2), plotWidth - labelWidth);
 }
+
+/** As `getLabelLeft`, but a label that spans `cursorX` moves to the nearer side that has room. */
+export function getLabelLeftBesideCursor(
+  x: number,
+  labelWidth: number,
+  plotWidth: number,
+  cursorX: number,
+): number {
+  const left = getLabelLeft(x, labelWidth, plotWidth);
+  if (cursorX <= left || cursorX >= left + labelWidth) return left;
+  const hasRoomBefore = cursorX >= labelWidth;
+  const hasRoomAfter = cursorX + labelWidth <= plotWidth;
+  return hasRoomBefore && (x < cursorX || !hasRoomAfter) ? cursorX - labelWidth : cursorX;
+}

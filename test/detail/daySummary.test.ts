@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createChartScale, PLOT_HEIGHT } from '@/detail/chartScale';
+import { createChartScale, getLabelLeftBesideCursor, PLOT_HEIGHT } from '@/detail/chartScale';
 import { createDaySummary } from '@/detail/daySummary';
 import { formatDepth, listCaveats } from '@/detail/detailText';
 import { isSlackReached, snapCursorTime } from '@/detail/scrub';
@@ -97,6 +97,19 @@ describe('scrubbing', () => {
     expect(isSlackReached(day.slacks, fromMs, toMs)).toBe(expected);
   });
 });
+
+test.each([
+  { x: 100, cursorX: 200, expectedLeft: 80 },
+  { x: 100, cursorX: 110, expectedLeft: 70 },
+  { x: 100, cursorX: 90, expectedLeft: 90 },
+  { x: 5, cursorX: 10, expectedLeft: 10 },
+  { x: 295, cursorX: 290, expectedLeft: 250 },
+])(
+  'a label at x = $x with the cursor at $cursorX starts at $expectedLeft',
+  ({ x, cursorX, expectedLeft }) => {
+    expect(getLabelLeftBesideCursor(x, 40, 300, cursorX)).toBe(expectedLeft);
+  },
+);
 
 test.each([
   [12.4, 'surveyed', 'About 12 m deep'],

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { LockedFeatureCard } from '@/billing/components/LockedFeatureCard';
 import { useIsAllowed } from '@/billing/entitlementStore';
-import { openPaywall } from '@/billing/openPaywall';
 import { useServices } from '@/services/services';
 import { type Settings, useSettings } from '@/settings/settingsStore';
 import type { Target } from '@/spots/targets';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDuration } from '@/time/formatTime';
-import { ListRow } from '@/ui/ListRow';
+import { Card } from '@/ui/Card';
 import { SwitchRow } from '@/ui/SwitchRow';
 
 import { setAlertEnabled } from '../setAlertEnabled';
@@ -21,7 +21,7 @@ function formatCoverage(settings: Settings, areWindAlertsAllowed: boolean): stri
   return `${leadText} before each ${slackText}${hasWindAlerts ? ', and for wind against current' : ''}`;
 }
 
-/** One row of a `RowGroup` that turns a site's or spot's recurring alerts on and off. */
+/** The card that turns a site's or spot's recurring alerts on and off. */
 export function AlertToggle({ target }: { target: Target }): ReactElement {
   const services = useServices();
   const settings = useSettings();
@@ -30,16 +30,15 @@ export function AlertToggle({ target }: { target: Target }): ReactElement {
 
   if (!isAllowed) {
     return (
-      <ListRow
-        icon="lock-closed"
+      <LockedFeatureCard
+        feature="slackAlerts"
         title="Alerts"
-        subtitle="Get an alert before each slack with Currents"
-        onPress={() => openPaywall('slackAlerts')}
+        description="An alert before each slack here."
       />
     );
   }
   return (
-    <View>
+    <Card>
       <SwitchRow
         icon="notifications"
         title="Alerts"
@@ -48,7 +47,7 @@ export function AlertToggle({ target }: { target: Target }): ReactElement {
         onChange={(isOn) => void setAlertEnabled(services, target.id, isOn)}
       />
       <NotificationNotice isAlertExpected={target.isAlertEnabled} style={styles.notice} />
-    </View>
+    </Card>
   );
 }
 

@@ -6,6 +6,7 @@ import type { PredictionPoint } from '@/prediction/predictionPoint';
 import { formatConfidence } from '@/slack/slackText';
 import { AppText } from '@/ui/AppText';
 import { IconDisc } from '@/ui/IconDisc';
+import { joinUnits } from '@/ui/joinUnits';
 import { RowGroup } from '@/ui/RowGroup';
 import { GUTTER } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -14,8 +15,6 @@ import { listCaveats } from '../detailText';
 
 export function ConfidenceNote({ point }: { point: PredictionPoint }): ReactElement {
   const { isCheckedAgainstTable } = point.confidence;
-  // A number stays on the same line as its unit.
-  const headline = formatConfidence(point.confidence).replace(/(\d) /g, '$1\u00A0');
   return (
     <RowGroup title="How sure are these times?">
       <Touchable onPress={() => router.push('/about')} style={styles.note}>
@@ -25,7 +24,7 @@ export function ConfidenceNote({ point }: { point: PredictionPoint }): ReactElem
             color={isCheckedAgainstTable ? 'slack' : 'warning'}
           />
           <AppText isBold style={styles.headline}>
-            {headline}
+            {joinUnits(formatConfidence(point.confidence))}
           </AppText>
         </View>
         {listCaveats(point).map((caveat) => (

@@ -24,25 +24,28 @@ export function CurrentReadout({ outlook }: { outlook: LiveOutlook }): ReactElem
       aria-label={formatForSpeech(sentences.filter(Boolean).join('. '))}
       style={styles.readout}
     >
-      <View style={styles.text}>
-        <View style={styles.speed}>
-          <AppText variant="readout">{formatSpeedValue(current.speedMps, speedUnit)}</AppText>
-          <AppText variant="headline" color="secondaryText">
-            {speedUnit} now
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <View style={styles.speed}>
+            <AppText variant="readout">{formatSpeedValue(current.speedMps, speedUnit)}</AppText>
+            <AppText variant="headline" color="secondaryText">
+              {speedUnit} now
+            </AppText>
+          </View>
+          <AppText color={getStreamColor(current)} isBold>
+            {streamText}
           </AppText>
         </View>
-        <AppText color={getStreamColor(current)} isBold>
-          {streamText}
-        </AppText>
-        <OpenWindowBadge outlook={outlook} />
+        <DirectionDial current={current} />
       </View>
-      <DirectionDial current={current} />
+      <OpenWindowBadge outlook={outlook} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: -4 },
+  readout: { marginTop: -4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 1 },
   speed: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

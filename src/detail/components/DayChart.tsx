@@ -23,6 +23,7 @@ import type { SelectedDay } from '../useSelectedDay';
 import { CursorReadout } from './CursorReadout';
 import { DayAxis } from './DayAxis';
 import { DayPlot } from './DayPlot';
+import { PeakLabels } from './PeakLabels';
 
 const MARKER_SIZE = 14;
 const ACCESSIBILITY_STEP_MS = 30 * MINUTE_MS;
@@ -57,6 +58,7 @@ export function DayChart({ point, day, selectedDay }: DayChartProps): ReactEleme
       ? anchorTimeMs
       : getInstantMs(date, getTimeOfDay(anchorTimeMs));
   const current = getCurrent(point, cursorTimeMs);
+  const cursorX = scale.getX(cursorTimeMs);
 
   function moveCursor(fromTimeMs: number, toTimeMs: number): void {
     const snappedTimeMs = snapCursorTime(day, toTimeMs);
@@ -110,12 +112,13 @@ export function DayChart({ point, day, selectedDay }: DayChartProps): ReactEleme
           style={styles.chart}
         >
           {width > 0 && <DayPlot day={day} daylight={daylight} scale={scale} />}
+          {width > 0 && <PeakLabels peaks={day.peaks} scale={scale} cursorX={cursorX} />}
           <View
             style={[
               styles.cursor,
               {
                 backgroundColor: palette.secondaryText,
-                transform: [{ translateX: scale.getX(cursorTimeMs) }],
+                transform: [{ translateX: cursorX }],
               },
             ]}
           >

@@ -3,19 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import type { TimeSpan } from '@/prediction/timeSpan';
-import { useLimitMps, useSettings } from '@/settings/settingsStore';
+import { useLimitMps } from '@/settings/settingsStore';
 import type { Daylight } from '@/time/daylight';
-import { AppText } from '@/ui/AppText';
 import { applyOpacity, type Palette } from '@/ui/palette';
 import { usePalette } from '@/ui/theme';
-import { formatSpeedValue } from '@/units/speed';
 
-import { AXIS_Y, type ChartScale, getLabelLeft, PLOT_HEIGHT } from '../chartScale';
+import { AXIS_Y, type ChartScale, PLOT_HEIGHT } from '../chartScale';
 import type { DaySummary } from '../daySummary';
 import { SpeedLineChart } from './SpeedLineChart';
-
-const PEAK_LABEL_WIDTH = 40;
-const PEAK_LABEL_HEIGHT = 24;
 
 interface DayPlotProps {
   day: DaySummary;
@@ -35,7 +30,6 @@ export function getShadeColors(palette: Palette): Record<'night' | 'dry' | 'wind
 export const DayPlot = memo(function DayPlot({ day, daylight, scale }: DayPlotProps): ReactElement {
   const palette = usePalette();
   const limitMps = useLimitMps();
-  const { speedUnit } = useSettings();
   const { width, getX, getY } = scale;
   const shadeColors = getShadeColors(palette);
   const nightSpans = [
@@ -77,33 +71,10 @@ export const DayPlot = memo(function DayPlot({ day, daylight, scale }: DayPlotPr
         ))}
       </Svg>
       <SpeedLineChart curve={day.curve} scale={scale} />
-      {day.peaks.map(({ timeMs, signedSpeedMps }) => (
-        <AppText
-          key={timeMs}
-          variant="caption"
-          isBold
-          maxFontSizeMultiplier={1.3}
-          style={[
-            styles.peakLabel,
-            {
-              left: getLabelLeft(getX(timeMs), PEAK_LABEL_WIDTH, width),
-              top: getY(signedSpeedMps) - (signedSpeedMps > 0 ? PEAK_LABEL_HEIGHT : 0),
-            },
-          ]}
-        >
-          {formatSpeedValue(signedSpeedMps, speedUnit)}
-        </AppText>
-      ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   plot: { height: PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
-  peakLabel: {
-    position: 'absolute',
-    width: PEAK_LABEL_WIDTH,
-    lineHeight: PEAK_LABEL_HEIGHT,
-    textAlign: 'center',
-  },
 });

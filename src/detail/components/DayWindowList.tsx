@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SlackConfidence } from '@/prediction/confidence';
+import { useNowMs } from '@/services/clockStore';
 import { useLimitMps, useSettings } from '@/settings/settingsStore';
+import { SpokenText } from '@/slack/components/SpokenText';
+import { WindowDurationBadge } from '@/slack/components/WindowDurationBadge';
 import {
   formatSlackType,
   formatSlackWindow,
   formatUncertainty,
-  formatWindowDuration,
   formatWindowRange,
 } from '@/slack/slackText';
 import { formatTimeWithDay } from '@/time/formatTime';
@@ -35,6 +37,7 @@ function DayEventRow({
   confidence,
   event,
 }: DayWindowListProps & { event: DayEvent }): ReactElement {
+  const nowMs = useNowMs();
   if (event.type === null) {
     return (
       <ListRow
@@ -43,26 +46,28 @@ function DayEventRow({
       />
     );
   }
+  const hasPassed = (event.window ? (event.window.endTimeMs ?? Infinity) : event.timeMs) < nowMs;
+  const color = hasPassed ? 'secondaryText' : 'text';
   return (
     <Touchable onPress={() => openSlackWindow(targetId, event)} style={styles.row}>
       <View style={styles.text}>
         <SplitLine>
           <View style={styles.time}>
-            <AppText variant="headline">{formatTimeWithDay(event.timeMs, day.startTimeMs)}</AppText>
+            <AppText variant="headline" color={color}>
+              {formatTimeWithDay(event.timeMs, day.startTimeMs)}
+            </AppText>
             <AppText variant="secondary" color="secondaryText">
               {formatUncertainty(confidence)}
             </AppText>
           </View>
-          {event.window && (
-            <AppText variant="secondary" color="slack" isBold>
-              {formatWindowDuration(event.window)}
-            </AppText>
-          )}
+          {event.window && <WindowDurationBadge window={event.window} hasPassed={hasPassed} />}
         </SplitLine>
-        <AppText variant="secondary">{formatSlackWindow(event)}</AppText>
-        <AppText variant="secondary" color="secondaryText">
+        <SpokenText variant="secondary" color={color}>
+          {formatSlackWindow(event)}
+        </SpokenText>
+        <SpokenText variant="secondary" color="secondaryText">
           {formatSlackType(event.type)}
-        </AppText>
+        </SpokenText>
       </View>
       <Icon name="chevron-forward" size={18} color="secondaryText" />
     </Touchable>

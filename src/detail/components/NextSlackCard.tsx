@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isUncertaintyLongerThanWindow } from '@/prediction/confidence';
 import { findSlacks } from '@/prediction/slacks';
 import { useLimitMps } from '@/settings/settingsStore';
+import { SpokenText } from '@/slack/components/SpokenText';
 import {
   formatSlackType,
   formatSlackWindow,
@@ -68,10 +69,10 @@ export function NextSlackCard({
             </AppText>
           )}
         </View>
-        <AppText>{formatSlackWindow(slack)}</AppText>
-        <AppText variant="secondary" color="secondaryText">
+        <SpokenText>{formatSlackWindow(slack)}</SpokenText>
+        <SpokenText variant="secondary" color="secondaryText">
           {formatSlackType(slack.type)}
-        </AppText>
+        </SpokenText>
         {isUncertaintyLongerThanWindow(point.confidence, slack.window) && (
           <View style={styles.warning}>
             <Icon name="warning" size={16} color="warning" />

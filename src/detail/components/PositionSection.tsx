@@ -10,14 +10,11 @@ import { formatDepth } from '../detailText';
 export function PositionSection({ point }: { point: PredictionPoint }): ReactElement {
   return (
     <RowGroup
-      title="Position predicted"
-      footnote="Depth is the model’s average for the water nearby, at chart datum. A planning aid, not for navigation: check the water before you go in."
+      title="Position and depth"
+      footnote="The depth is the model’s, at chart datum. A hole, wall or reef can be much deeper or shallower. A planning aid, not for navigation: check the water before you go in."
     >
-      <ListRow
-        icon="location"
-        title={formatPosition(point.position)}
-        subtitle={formatDepth(point)}
-      />
+      <ListRow title="Predicted for" subtitle={formatPosition(point.position)} />
+      <ListRow title="Water nearby, on average" subtitle={formatDepth(point)} />
     </RowGroup>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AlertToggle } from '@/alerts/components/AlertToggle';
 import { useIsAllowed } from '@/billing/entitlementStore';
@@ -22,6 +23,9 @@ import { NextSlackCard } from './NextSlackCard';
 import { PositionSection } from './PositionSection';
 import { TideAndSunSection } from './TideAndSunSection';
 
+/** In a shorter window, the half-height sheet cannot show both the readout and the next slack. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 interface PredictionSectionsProps {
   target: Target;
   outlook: LiveOutlook;
@@ -43,14 +47,17 @@ export function PredictionSections({
     () => (isDayCurveAllowed ? createDaySummary(point, dayRange, limitMps) : null),
     [isDayCurveAllowed, point, dayRange, limitMps],
   );
+  const { height, fontScale } = useWindowDimensions();
+  const isSlackFirst = height < MIN_TALL_WINDOW_HEIGHT * fontScale;
   return (
     <>
-      <CurrentReadout outlook={outlook} />
+      {!isSlackFirst && <CurrentReadout outlook={outlook} />}
       <NextSlackCard
         targetId={target.id}
         outlook={outlook}
         linkedTimeMs={selectedDay.linkedTimeMs}
       />
+      {isSlackFirst && <CurrentReadout outlook={outlook} />}
       <Card>
         <DateBar selectedDay={selectedDay} />
         <Divider inset={0} />
@@ -58,9 +65,7 @@ export function PredictionSections({
       </Card>
       <HourlyForecast point={point} dayRange={dayRange}>
         {day && <DayWindowList targetId={target.id} day={day} confidence={point.confidence} />}
-        <Card>
-          <AlertToggle target={target} />
-        </Card>
+        <AlertToggle target={target} />
         <ConfidenceNote point={point} />
         <TideAndSunSection point={point} selectedDay={selectedDay} />
       </HourlyForecast>

@@ -11,12 +11,9 @@ import { returnToMap } from '@/ui/sheetNavigation';
 import { formatPosition } from '@/units/coordinates';
 import { useForecastRefreshControl } from '@/weather/useForecastRefreshControl';
 
-import { formatDepth } from '../detailText';
 import { useTargetFocus } from '../useTargetFocus';
 import { PredictionSections } from './PredictionSections';
 import { TargetActions } from './TargetActions';
-
-const MAX_LARGE_TITLE_LENGTH = 20;
 
 function NoCurrentData({ target }: { target: Target }): ReactElement {
   return (
@@ -42,10 +39,7 @@ function TargetSheet({ target, timeMs }: { target: Target; timeMs?: string }): R
   return (
     <Sheet
       title={target.name}
-      titleVariant={target.name.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
-      subtitle={
-        outlook ? `${BAY_NAMES[outlook.point.bay]} · ${formatDepth(outlook.point)}` : undefined
-      }
+      subtitle={outlook ? BAY_NAMES[outlook.point.bay] : undefined}
       actions={<TargetActions target={target} />}
       refreshControl={refreshControl}
     >

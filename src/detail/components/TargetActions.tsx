@@ -18,7 +18,7 @@ export function TargetActions({ target }: { target: Target }): ReactElement {
     <>
       {kind === 'spot' && (
         <IconButton
-          icon="pencil"
+          icon="create-outline"
           label="Edit spot"
           onPress={() => router.push({ pathname: '/spot-edit', params: { id } })}
         />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NO_CURRENT_DATA_MESSAGE } from '@/prediction/predictionPoint';
 import { useSettings } from '@/settings/settingsStore';
@@ -10,6 +10,7 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { DirectionArrow } from '@/ui/DirectionArrow';
 import { Icon } from '@/ui/Icon';
+import { joinUnits } from '@/ui/joinUnits';
 import { SplitLine } from '@/ui/SplitLine';
 import { GUTTER } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -33,6 +34,9 @@ import { SlackCardCurve } from './SlackCardCurve';
 
 /** Primitives only, so that a change to one target leaves the other cards memoised. */
 type SlackCardProps = Pick<Target, 'id' | 'name' | 'lat' | 'lon'> & { hasStar: boolean };
+
+/** At the default text size. With less room beside the name, the time wraps to its own line. */
+const MIN_NAME_WIDTH = 120;
 
 function formatSpokenSummary(outlook: LiveOutlook | null, unit: SpeedUnit): string {
   if (!outlook) return NO_CURRENT_DATA_MESSAGE;
@@ -69,7 +73,7 @@ function OutlookDetails({ outlook }: { outlook: LiveOutlook }): ReactElement {
             </AppText>
           </View>
           {slack && (
-            <AppText variant="secondary" color="slack" isBold style={styles.trailing}>
+            <AppText variant="secondary" color="slack" isBold>
               {formatTimeToSlack(slack, nowMs)}
             </AppText>
           )}
@@ -80,7 +84,9 @@ function OutlookDetails({ outlook }: { outlook: LiveOutlook }): ReactElement {
         <SlackCardCurve outlook={outlook} />
       </View>
       <View style={styles.inset}>
-        <AppText variant="secondary">{slack ? formatSlackWindow(slack) : NO_SLACK_MESSAGE}</AppText>
+        <AppText variant="secondary">
+          {slack ? joinUnits(formatSlackWindow(slack)) : NO_SLACK_MESSAGE}
+        </AppText>
         {slack && (
           <SplitLine>
             <AppText variant="secondary" color="secondaryText">
@@ -104,6 +110,7 @@ export const SlackCard = memo(function SlackCard({
   hasStar,
 }: SlackCardProps): ReactElement {
   const outlook = useSlackOutlook({ lat, lon });
+  const { fontScale } = useWindowDimensions();
   const { speedUnit } = useSettings();
   return (
     <Touchable
@@ -113,14 +120,14 @@ export const SlackCard = memo(function SlackCard({
     >
       <Card style={styles.card}>
         <View style={[styles.inset, styles.heading]}>
-          <View style={styles.title}>
+          <View style={[styles.title, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             <AppText variant="headline" style={styles.name}>
               {name}
             </AppText>
             {hasStar && <Icon name="star" size={14} color="accent" />}
           </View>
           {outlook?.slack && (
-            <AppText variant="title" style={styles.trailing}>
+            <AppText variant="title">
               {formatTimeWithDay(outlook.slack.timeMs, outlook.nowMs)}
             </AppText>
           )}
@@ -141,9 +148,8 @@ const styles = StyleSheet.create({
   touchable: { paddingBottom: 10 },
   card: { paddingVertical: 13, gap: 1 },
   inset: { paddingHorizontal: GUTTER, gap: 2 },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  trailing: { marginLeft: 'auto' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 10 },
+  title: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
   stream: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   curve: { marginVertical: 6 },
