@@ -24,7 +24,8 @@ import { CHART_INSET } from './ChartAxis';
 import { DayBackdrop, getDayOffset } from './DayBackdrop';
 import { LanePlot, PLOT_HEIGHT } from './LanePlot';
 
-const TIME_LABEL_WIDTH = 44;
+const TIME_LABEL_WIDTH = 48;
+const MAX_HEADING_FONT_SCALE = 1.5;
 
 interface ChartLaneProps {
   plan: TargetPlan;
@@ -93,7 +94,7 @@ export const ChartLane = memo(function ChartLane({
   hasTimeLabels,
 }: ChartLaneProps): ReactElement {
   const { target } = plan;
-  const backgroundColor = usePalette().card;
+  const palette = usePalette();
   const point = getPredictionPoint(getTidalModel(), target);
   const windows = useMemo(() => planWindows(plan, day, filters), [plan, day, filters]);
   const labelledWindows = windows.filter(
@@ -103,7 +104,7 @@ export const ChartLane = memo(function ChartLane({
   const note = point && formatLaneNote(point, windows, day);
 
   return (
-    <View style={{ backgroundColor }}>
+    <View style={[styles.row, { backgroundColor: palette.card, borderColor: palette.separator }]}>
       <DayBackdrop day={day} />
       <Touchable
         aria-label={formatForSpeech(`${target.name}, ${note ?? NO_CURRENT_DATA_MESSAGE}`)}
@@ -111,10 +112,20 @@ export const ChartLane = memo(function ChartLane({
         style={styles.lane}
       >
         <View style={styles.heading}>
-          <AppText variant="caption" isBold numberOfLines={1} style={styles.name}>
+          <AppText
+            variant="caption"
+            isBold
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            style={styles.name}
+          >
             {target.name}
           </AppText>
-          <AppText variant="caption" color="secondaryText">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          >
             {note}
           </AppText>
         </View>
@@ -137,7 +148,7 @@ export const ChartLane = memo(function ChartLane({
                 color="slack"
                 isBold
                 numberOfLines={1}
-                maxFontSizeMultiplier={1}
+                maxFontSizeMultiplier={1.25}
                 style={[
                   styles.timeLabel,
                   {
@@ -163,7 +174,8 @@ export const ChartLane = memo(function ChartLane({
 });
 
 const styles = StyleSheet.create({
-  lane: { gap: 2, paddingVertical: 4 },
+  row: { borderBottomWidth: StyleSheet.hairlineWidth },
+  lane: { gap: 2, paddingVertical: 6 },
   heading: { flexDirection: 'row', gap: 8, paddingHorizontal: CHART_INSET },
   name: { flex: 1 },
   plot: { minHeight: PLOT_HEIGHT },
@@ -177,7 +189,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 2,
   },
-  timeLabels: { height: 20 },
+  timeLabels: { height: 16 },
   timeLabel: { position: 'absolute', width: TIME_LABEL_WIDTH, textAlign: 'center' },
   windowButton: { position: 'absolute', top: 0, bottom: 0 },
 });

@@ -32,9 +32,7 @@ export function ChartLegend({
   const clockChangeText = formatClockChange(day);
   const filteredColor = applyOpacity(palette.secondaryText, UNMATCHED_OPACITY);
   return (
-    <View
-      style={[styles.legend, { backgroundColor: palette.card, borderColor: palette.separator }]}
-    >
+    <View style={[styles.legend, { backgroundColor: palette.card }]}>
       <SwatchLegend
         items={[
           { label: 'Window', color: palette.slack },
@@ -66,7 +64,6 @@ const styles = StyleSheet.create({
   legend: {
     gap: 4,
     paddingVertical: 12,
-    borderTopWidth: StyleSheet.hairlineWidth,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },

@@ -39,7 +39,7 @@ interface FilterChipProps {
 
 function FilterChip({ label, icon, isActive, isExpanded, onPress }: FilterChipProps): ReactElement {
   const palette = usePalette();
-  const color = isActive ? 'sheet' : 'text';
+  const color = isActive ? 'onAccent' : 'text';
   const isSwitch = isExpanded === undefined;
   return (
     <Touchable
@@ -49,10 +49,10 @@ function FilterChip({ label, icon, isActive, isExpanded, onPress }: FilterChipPr
       aria-expanded={isExpanded}
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isActive ? palette.text : palette.card }]}
+      style={[styles.chip, { backgroundColor: isActive ? palette.accent : palette.card }]}
     >
       {isSwitch && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="secondary" color={color} isBold={isActive}>
+      <AppText variant="secondary" color={color} isBold={isActive} maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
       {!isSwitch && <Icon name={icon} size={14} color={color} />}

@@ -22,7 +22,7 @@ import {
   type PlannerItem,
   type WindowOrder,
 } from '../plannerItems';
-import { ChartAxis } from './ChartAxis';
+import { CHART_INSET, ChartAxis } from './ChartAxis';
 import { ChartLane } from './ChartLane';
 import { ChartLegend } from './ChartLegend';
 import { FilterBar } from './FilterBar';
@@ -30,6 +30,8 @@ import { WindowListHeading } from './WindowListHeading';
 import { WindowRow } from './WindowRow';
 
 const MAX_LABELLED_LANE_COUNT = 7;
+const FOOTNOTE =
+  'Melbourne time. Tide only: wind and air pressure shift the turn. Check the water before you go in.';
 
 interface PlannerListProps {
   ref: Ref<FlatList<PlannerItem>>;
@@ -38,7 +40,7 @@ interface PlannerListProps {
   plans: TargetPlan[] | undefined;
   filters: WindowFilters;
   datePicker: ReactElement | null;
-  footnote: string;
+  hasFollowedTarget: boolean;
 }
 
 function NoWindows({ isFiltered }: { isFiltered: boolean }): ReactElement {
@@ -69,7 +71,7 @@ export function PlannerList({
   plans,
   filters,
   datePicker,
-  footnote,
+  hasFollowedTarget,
 }: PlannerListProps): ReactElement {
   const nowMs = useNowMs();
   const scrollProps = useSheetScrollProps(0);
@@ -157,13 +159,18 @@ export function PlannerList({
         <View onLayout={handleLayout} style={styles.header}>
           {datePicker}
           <FilterBar filters={filters} />
+          {!hasFollowedTarget && (
+            <AppText variant="caption" color="secondaryText" style={styles.hint}>
+              All sites. Follow yours to see only those.
+            </AppText>
+          )}
         </View>
       }
       ListEmptyComponent={<LoadingState message="Finding the windows…" />}
       ListFooterComponent={
         plans && (
           <AppText variant="caption" color="secondaryText" style={styles.footnote}>
-            {footnote}
+            {FOOTNOTE}
           </AppText>
         )
       }
@@ -173,6 +180,7 @@ export function PlannerList({
 
 const styles = StyleSheet.create({
   header: { gap: 12, paddingBottom: 12 },
+  hint: { paddingHorizontal: CHART_INSET, marginBottom: -4 },
   longHeading: { marginTop: 20 },
   footnote: { marginTop: 12, paddingHorizontal: GUTTER },
 });

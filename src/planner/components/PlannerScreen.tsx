@@ -25,9 +25,6 @@ import { PlannerList } from './PlannerList';
 import { WeekStrip } from './WeekStrip';
 
 const DAY_COUNT = 7;
-const FOOTNOTE =
-  'Melbourne time. Tide only: wind and air pressure shift the turn. Check the water before you go in.';
-const FOLLOW_HINT = 'Follow your sites and spots to plan for just those.';
 
 function WeekPlanner(): ReactElement {
   const { DatePicker } = useServices();
@@ -90,7 +87,7 @@ function WeekPlanner(): ReactElement {
         day={selectedDay}
         plans={plansByDate[selectedDay.date]}
         filters={filters}
-        footnote={targets[0].isFollowed ? FOOTNOTE : `${FOLLOW_HINT} ${FOOTNOTE}`}
+        hasFollowedTarget={targets[0].isFollowed}
         datePicker={
           isPickerOpen ? (
             <Card isPadded>

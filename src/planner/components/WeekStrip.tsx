@@ -1,21 +1,20 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatRelativeDate, formatWeekday } from '@/time/formatTime';
 import type { CalendarDate } from '@/time/melbourneTime';
 import { AppText } from '@/ui/AppText';
-import { applyOpacity } from '@/ui/palette';
 import { GUTTER, MIN_TOUCH_SIZE, RADII, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { formatCount } from '@/units/count';
 
 import type { WindowFilters } from '../filterStore';
-import { getSpanFraction, type PlanDay } from '../planDay';
-import { findMatchingWindows, type PlannedWindow, type TargetPlan } from '../plannedWindows';
+import type { PlanDay } from '../planDay';
+import { findMatchingWindows, type TargetPlan } from '../plannedWindows';
 import type { PlansByDate } from '../useWeekPlans';
 
-const OVERVIEW_STOP_COUNT = 32;
+const MAX_DOT_COUNT = 3;
+const DOT_SIZE = 5;
 
 interface WeekStripProps {
   days: PlanDay[];
@@ -32,22 +31,6 @@ interface DayTabProps extends Pick<WeekStripProps, 'today' | 'filters' | 'onSele
   isSelected: boolean;
 }
 
-/**
- * The opacity of each part of the day, by the number of windows that cover it. Long windows count
- * only if there is no other.
- */
-function getOverviewOpacities(day: PlanDay, windows: PlannedWindow[]): number[] {
-  const shortWindows = windows.filter(({ isLong }) => !isLong);
-  const counts = Array<number>(OVERVIEW_STOP_COUNT).fill(0);
-  for (const { span } of shortWindows.length > 0 ? shortWindows : windows) {
-    const startIndex = Math.floor(getSpanFraction(day, span.startTimeMs) * OVERVIEW_STOP_COUNT);
-    const endIndex = getSpanFraction(day, span.endTimeMs) * OVERVIEW_STOP_COUNT;
-    for (let index = startIndex; index < endIndex; index++) counts[index] += 1;
-  }
-  const maxCount = Math.max(1, ...counts);
-  return counts.map((count) => count / maxCount);
-}
-
 const DayTab = memo(function DayTab({
   day,
   plans,
@@ -61,9 +44,8 @@ const DayTab = memo(function DayTab({
     () => plans && findMatchingWindows(plans, day, filters),
     [plans, day, filters],
   );
-  const [firstColor, secondColor, ...otherColors] = getOverviewOpacities(day, windows ?? []).map(
-    (opacity) => applyOpacity(isSelected ? palette.onAccent : palette.slack, opacity),
-  );
+  const dotCount = Math.min(MAX_DOT_COUNT, windows?.length ?? 0);
+  const dotColor = isSelected ? palette.onAccent : palette.slack;
   const dateText = formatRelativeDate(day.date, today);
   const color = isSelected ? 'onAccent' : day.date === today ? 'accent' : 'text';
   return (
@@ -84,25 +66,16 @@ const DayTab = memo(function DayTab({
       <AppText variant="headline" color={color} maxFontSizeMultiplier={1.2}>
         {Number(day.date.slice(-2))}
       </AppText>
-      <LinearGradient
-        colors={[firstColor, secondColor, ...otherColors]}
-        start={{ x: 0, y: 0.5 }}
-        end={{ x: 1, y: 0.5 }}
-        style={[
-          styles.overview,
-          {
-            backgroundColor: applyOpacity(
-              isSelected ? palette.onAccent : palette.secondaryText,
-              0.16,
-            ),
-          },
-        ]}
-      />
+      <View style={styles.dots}>
+        {Array.from({ length: dotCount }, (_, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: dotColor }]} />
+        ))}
+      </View>
     </Touchable>
   );
 });
 
-/** Seven days, each with a miniature of when its matching windows fall. */
+/** Seven days, each with a dot per matching window, up to `MAX_DOT_COUNT`. */
 export function WeekStrip({
   days,
   selectedDay,
@@ -139,5 +112,6 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
     borderRadius: RADII.control,
   },
-  overview: { width: 32, height: 6, marginTop: 3, borderRadius: 2, overflow: 'hidden' },
+  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 3, marginTop: 3 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.pill },
 });

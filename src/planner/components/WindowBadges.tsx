@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isUncertaintyLongerThanWindow, type SlackConfidence } from '@/prediction/confidence';
 import type { SlackWindow } from '@/prediction/slackWindows';
-import { formatWindowDuration } from '@/slack/slackText';
+import { WindowDurationBadge } from '@/slack/components/WindowDurationBadge';
 import type { Daylight } from '@/time/daylight';
 import { Badge } from '@/ui/Badge';
 
@@ -19,7 +19,7 @@ export function WindowBadges({ edges, daylight, confidence }: WindowBadgesProps)
   const darknessText = formatDarkness(edges, daylight);
   return (
     <View style={styles.badges}>
-      <Badge label={formatWindowDuration(edges)} color="slack" icon="timer-outline" />
+      <WindowDurationBadge window={edges} />
       {darknessText && <Badge label={darknessText} icon="moon" />}
       {isUncertaintyLongerThanWindow(confidence, edges) && (
         <Badge label="May be out by more than it lasts" color="warning" icon="warning" />

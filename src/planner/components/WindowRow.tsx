@@ -6,6 +6,7 @@ import { openSlackWindow } from '@/detail/openSlackWindow';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { useNowMs } from '@/services/clockStore';
 import { getTidalModel } from '@/services/tidalModelStore';
+import { SpokenText } from '@/slack/components/SpokenText';
 import {
   formatSlackType,
   formatSlackWindow,
@@ -56,14 +57,14 @@ export const WindowRow = memo(function WindowRow({
           </View>
         </View>
         {slack && (
-          <AppText variant="secondary">
+          <SpokenText variant="secondary">
             {isLong ? `Slack at ${timeText} ${uncertaintyText}` : formatSlackWindow(slack)}
-          </AppText>
+          </SpokenText>
         )}
         {slack && (
-          <AppText variant="secondary" color="secondaryText">
+          <SpokenText variant="secondary" color="secondaryText">
             {formatSlackType(slack.type)}
-          </AppText>
+          </SpokenText>
         )}
         <WindowBadges edges={edges} daylight={day} confidence={point.confidence} />
         {slack && <WindowForecast point={point} slack={slack} />}
@@ -71,9 +72,9 @@ export const WindowRow = memo(function WindowRow({
       {slack && (
         <View style={styles.action}>
           <IconButton
-            icon={hasReminder ? 'notifications' : 'ellipsis-horizontal'}
+            icon={hasReminder ? 'notifications' : 'notifications-outline'}
             color="accent"
-            background="sheet"
+            background="fill"
             label={`Remind or share: ${target.name}, ${timeText}${hasReminder ? ', reminder set' : ''}`}
             onPress={() => openSlackWindow(target.id, slack)}
           />

@@ -26,6 +26,10 @@ import { formatNextPeak, type WindowDetails } from '../windowText';
 import { ShareWindowButtons } from './ShareWindowButtons';
 import { WindowSummary } from './WindowSummary';
 
+function openSlackList(): void {
+  router.replace('/slack');
+}
+
 function WindowNotFound(): ReactElement {
   return (
     <Sheet title="Slack window">
@@ -34,7 +38,7 @@ function WindowNotFound(): ReactElement {
         title="Slack not found"
         message="Its spot may have been moved or deleted, or your current limit changed."
       >
-        <ActionButton label="See the next slacks" onPress={() => router.replace('/slack')} />
+        <ActionButton label="See the next slacks" onPress={openSlackList} />
       </EmptyState>
     </Sheet>
   );
@@ -74,6 +78,7 @@ function TargetWindow({ target, timeMs }: { target: Target; timeMs: number }): R
           title="Slacks at other times"
           description="The next slack is always free. Plan, share and set reminders for any other."
         />
+        <ActionButton kind="plain" label="See the next slacks" onPress={openSlackList} />
       </Sheet>
     );
   }

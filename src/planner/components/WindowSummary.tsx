@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsAllowed } from '@/billing/entitlementStore';
 import { useNowMs } from '@/services/clockStore';
 import { createCardCurve } from '@/slack/cardCurve';
+import { SpokenText } from '@/slack/components/SpokenText';
 import {
   formatCountdown,
   formatSlackType,
@@ -75,10 +76,10 @@ export function WindowSummary({ details }: { details: WindowDetails }): ReactEle
             {formatCountdown(slack, nowMs)}
           </AppText>
         )}
-        <AppText>{formatSlackWindow(slack)}</AppText>
-        <AppText variant="secondary" color="secondaryText">
+        <SpokenText>{formatSlackWindow(slack)}</SpokenText>
+        <SpokenText variant="secondary" color="secondaryText">
           {formatSlackType(slack.type)}
-        </AppText>
+        </SpokenText>
       </View>
       {window && <WindowBadges edges={window} daylight={daylight} confidence={point.confidence} />}
       {hasCurve && <TurnCurve details={details} />}

@@ -42,7 +42,12 @@ export function ForecastStatus(): ReactElement {
       {!grid && !isRefreshing && <Icon name="cloud-offline-outline" color="secondaryText" />}
       <View style={styles.text}>
         <View style={styles.headline}>
-          <AppText variant="secondary" aria-live={grid ? 'off' : 'polite'} style={styles.label}>
+          <AppText
+            variant="secondary"
+            color={grid ? 'secondaryText' : 'text'}
+            aria-live={grid ? 'off' : 'polite'}
+            style={styles.label}
+          >
             {grid ? `Forecast updated ${formatAge(nowMs - grid.fetchedAtMs)}` : missingText}
           </AppText>
           {isStale && <Badge label="Stale" color="warning" icon="time" />}
@@ -63,7 +68,8 @@ export function ForecastStatus(): ReactElement {
         <IconButton
           icon="refresh"
           label="Refresh forecast"
-          background="fill"
+          color="accent"
+          background={null}
           onPress={() => void refreshForecast(services)}
         />
       )}

@@ -7,10 +7,19 @@ import { HOUR_MS } from '@/time/durations';
 import { type DayRange, getTimeOfDay, type TimeOfDay } from '@/time/melbourneTime';
 import { AppText } from '@/ui/AppText';
 import { DirectionArrow } from '@/ui/DirectionArrow';
+import { applyOpacity } from '@/ui/palette';
+import { SwatchLegend } from '@/ui/SwatchLegend';
 import { GUTTER, usePalette } from '@/ui/theme';
 import { convertKnotsToMps, formatSpeedValue } from '@/units/speed';
 
-import { HourBar, HourLabel, HourLane, type HourSlot } from './HourLane';
+import {
+  getMissingHourColor,
+  HourBar,
+  HourLabel,
+  HourLane,
+  type HourSlot,
+  PEAK_OPACITY,
+} from './HourLane';
 
 interface ForecastStripProps {
   hours: Conditions[];
@@ -59,6 +68,14 @@ export function ForecastStrip({ hours, dayRange }: ForecastStripProps): ReactEle
     ...hours.flatMap(({ wind, gustMps }) => [wind?.speedMps ?? 0, gustMps ?? 0]),
   );
   const waveScaleM = Math.max(MIN_WAVE_SCALE_M, ...hours.map(({ waves }) => waves?.heightM ?? 0));
+  const legendItems = [
+    { label: 'Gusts', color: applyOpacity(palette.secondaryText, PEAK_OPACITY) },
+    hours.some(({ isWindAgainstCurrent }) => isWindAgainstCurrent) && {
+      label: 'Against current',
+      color: palette.danger,
+    },
+    hours.length < slots.length && { label: 'No forecast', color: getMissingHourColor(palette) },
+  ].filter((item) => item !== false);
 
   function renderWind(conditions: Conditions, isLabelled: boolean): ReactNode {
     const { wind, gustMps, isWindAgainstCurrent } = conditions;
@@ -136,6 +153,7 @@ export function ForecastStrip({ hours, dayRange }: ForecastStripProps): ReactEle
           </View>
         ))}
       </View>
+      <SwatchLegend items={legendItems} />
     </View>
   );
 }
@@ -145,7 +163,7 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 4 },
   windLabel: { flex: 1, alignItems: 'center', paddingTop: 3 },
   waveLabel: { flex: 1, paddingTop: 2 },
-  axis: { flexDirection: 'row', paddingTop: 4 },
+  axis: { flexDirection: 'row', paddingTop: 4, paddingBottom: 8 },
   axisSlot: { flex: 1 },
   axisTick: { width: 0, alignItems: 'center' },
 });

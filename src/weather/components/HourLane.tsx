@@ -4,7 +4,7 @@ import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import type { Conditions } from '@/prediction/weather/conditions';
 import { AppText } from '@/ui/AppText';
-import { applyOpacity, type ColorRole } from '@/ui/palette';
+import { applyOpacity, type ColorRole, type Palette } from '@/ui/palette';
 import { usePalette } from '@/ui/theme';
 
 export interface HourSlot {
@@ -31,6 +31,11 @@ interface HourBarProps {
 
 /** A known value always has a bar, so that calm differs from unknown. */
 const MIN_BAR_HEIGHT = 2;
+export const PEAK_OPACITY = 0.3;
+
+export function getMissingHourColor(palette: Palette): string {
+  return applyOpacity(palette.fill, 0.6);
+}
 
 function HazardPattern({ slots, height }: { slots: HourSlot[]; height: number }): ReactElement {
   const { danger } = usePalette();
@@ -67,7 +72,7 @@ export function HourLane({
   renderHour,
 }: HourLaneProps): ReactElement {
   const palette = usePalette();
-  const missingStyle = { backgroundColor: applyOpacity(palette.fill, 0.6) };
+  const missingStyle = { backgroundColor: getMissingHourColor(palette) };
   const hazardStyle = patternHeight !== undefined && {
     backgroundColor: applyOpacity(palette.danger, 0.08),
   };
@@ -92,7 +97,12 @@ export function HourLane({
 
 export function HourBar({ color, height, peakHeight = 0 }: HourBarProps): ReactElement {
   return (
-    <View style={[styles.bar, { height: peakHeight, backgroundColor: applyOpacity(color, 0.3) }]}>
+    <View
+      style={[
+        styles.bar,
+        { height: peakHeight, backgroundColor: applyOpacity(color, PEAK_OPACITY) },
+      ]}
+    >
       <View
         style={[
           styles.solidBar,

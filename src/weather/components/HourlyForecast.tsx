@@ -65,4 +65,6 @@ export function HourlyForecast({ point, dayRange, children }: HourlyForecastProp
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: GUTTER, paddingVertical: 8 } });
+const styles = StyleSheet.create({
+  status: { paddingLeft: GUTTER, paddingRight: 6, paddingVertical: 6 },
+});
