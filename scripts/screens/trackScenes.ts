@@ -26,7 +26,7 @@ function createSamplePath(seed: number): TrackPath {
 }
 
 const SAMPLE_TRACKS = [
-  'Whiting drift off Queenscliff with Mandy',
+  'Whiting drift off Queenscliff on the ebb',
   "Track near Pope's Eye",
   'Swan Bay paddle',
   'Track near Lonsdale Wall',

@@ -5,7 +5,7 @@ import { formatPointLine } from '@/tracks/pointLines';
 
 import { createTestServices } from '../support/fakes/createTestServices';
 import { advanceTimers, renderApp, setClock, storeRecord } from '../support/renderApp';
-import { pressButton } from '../support/userInput';
+import { pressButton, pressText } from '../support/userInput';
 import { createBoatFixes, createFix, START_TIME_MS } from './simulatedFixes';
 
 const TRACK = {
@@ -81,6 +81,15 @@ describe('track list', () => {
     await renderApp('/tracks');
     expect(screen.getByText('Sat 9 Jan, 3:35 pm')).toBeTruthy();
     expect(screen.getByText('720 m · 2 min')).toBeTruthy();
+  });
+
+  test('closing a track returns to the list', async () => {
+    await storeRecord('tracks', [TRACK]);
+    await renderApp('/tracks');
+    await pressText(TRACK.name);
+    expect(screen.queryByRole('heading', { name: 'Tracks' })).toBeNull();
+    await pressButton('Close');
+    expect(screen.getByRole('heading', { name: 'Tracks' })).toBeTruthy();
   });
 
   test('renders one screen of 1,000 tracks and reads no point file', async () => {

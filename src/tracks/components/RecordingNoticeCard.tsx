@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/services/services';
 import { Callout, type CalloutTone } from '@/ui/Callout';
-import { Card } from '@/ui/Card';
 
 import { startRecording } from '../recorder';
 import { dismissRecordingNotice, type RecordingNotice } from '../recordingStore';
@@ -71,13 +70,11 @@ export function RecordingNoticeCard({ notice }: { notice: RecordingNotice }): Re
     },
   };
   return (
-    <Card>
-      <Callout
-        tone={tone}
-        message={message}
-        action={action && actions[action]}
-        onDismiss={dismissRecordingNotice}
-      />
-    </Card>
+    <Callout
+      tone={tone}
+      message={message}
+      action={action && actions[action]}
+      onDismiss={dismissRecordingNotice}
+    />
   );
 }

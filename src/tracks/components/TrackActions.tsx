@@ -56,7 +56,7 @@ export function TrackActions({ track, pathState, onRename }: TrackActionsProps):
       <View style={styles.row}>
         <ActionButton
           kind="secondary"
-          icon="pencil"
+          icon="create-outline"
           label="Rename"
           onPress={onRename}
           style={styles.button}

@@ -7,6 +7,7 @@ import { type CalendarDate, getCalendarDate } from '@/time/melbourneTime';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
+import { joinUnits } from '@/ui/joinUnits';
 import { Touchable } from '@/ui/Touchable';
 import { formatDistance } from '@/units/length';
 
@@ -25,15 +26,18 @@ export const TrackRow = memo(function TrackRow({ track, today }: TrackRowProps):
   return (
     <Card>
       {/* The track's sheet replaces the list, which would otherwise cover the map behind it. */}
-      <Touchable onPress={() => router.replace(`/track/${id}`)} style={styles.row}>
+      <Touchable
+        onPress={() => router.replace({ pathname: '/track/[id]', params: { id, from: 'list' } })}
+        style={styles.row}
+      >
         <TrackThumbnail coordinates={thumbnail} />
         <View style={styles.text}>
           <AppText isBold>{name}</AppText>
           <AppText variant="secondary" color="secondaryText">
-            {dateText}
+            {joinUnits(dateText)}
           </AppText>
           <AppText variant="secondary">
-            {formatDistance(distanceM)} · {formatTrackDuration(durationMs)}
+            {joinUnits(`${formatDistance(distanceM)} · ${formatTrackDuration(durationMs)}`)}
           </AppText>
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryText" />

@@ -29,7 +29,8 @@ function openTrackList(): void {
 function TrackSheet({ track }: { track: Track }): ReactElement {
   const nowMs = useNowMs();
   const [pathState, retryRead] = useViewedTrackPath(track.id);
-  const { resume } = useLocalSearchParams<{ resume?: string }>();
+  const { resume, from } = useLocalSearchParams<{ resume?: string; from?: string }>();
+  const isOpenedFromList = from === 'list';
   // The initial text of the name form, or null while the form is closed.
   const [formText, setFormText] = useState(() => getUnsavedName(resume));
   const { name, startTimeMs, distanceM, durationMs } = track;
@@ -42,7 +43,10 @@ function TrackSheet({ track }: { track: Track }): ReactElement {
     <Sheet
       title={name}
       subtitle={formatDateTime(startTimeMs, nowMs)}
-      actions={<IconButton icon="list" label="All tracks" onPress={openTrackList} />}
+      actions={
+        !isOpenedFromList && <IconButton icon="list" label="All tracks" onPress={openTrackList} />
+      }
+      onClose={isOpenedFromList ? openTrackList : undefined}
     >
       {formText !== null ? (
         <TrackNameForm track={track} initialText={formText} onClose={() => setFormText(null)} />
