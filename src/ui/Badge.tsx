@@ -17,7 +17,13 @@ export function Badge({ label, color = 'secondaryText', icon }: BadgeProps): Rea
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
-      <AppText variant="caption" color={color} isBold style={styles.label}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1.4}
+        color={color}
+        isBold
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

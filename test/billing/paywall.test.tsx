@@ -130,3 +130,8 @@ test('a tier lost offline returns with the network while the app is open', async
   await setClock(services, TEST_NOW_MS + HOUR_MS);
   expect(getTier()).toBe('complete');
 });
+
+test('the tier of a subscriber is selected once it is verified', async () => {
+  await renderApp('/paywall', { tier: 'complete' });
+  expect(screen.getByTestId('tier-complete')).toBeChecked();
+});

@@ -12,6 +12,7 @@ import { closeSheet } from '@/ui/sheetNavigation';
 import { useTier } from '../entitlementStore';
 import { includesTier, type PaidFeature, REQUIRED_TIERS, TIER_NAMES } from '../tierRules';
 import { usePaywall } from '../usePaywall';
+import { PaywallBanner } from './PaywallBanner';
 import { SubscriptionStatus } from './SubscriptionStatus';
 import { TierCard } from './TierCard';
 
@@ -37,9 +38,8 @@ export function PaywallScreen(): ReactElement {
   const { products, pendingAction, outcome, reloadProducts, purchaseTier, restorePurchases } =
     usePaywall();
   const requiredTier = isPaidFeature(feature) ? REQUIRED_TIERS[feature] : null;
-  const [selectedTier, setSelectedTier] = useState<PaidTier>(
-    requiredTier ?? (tier === 'free' ? 'currents' : 'complete'),
-  );
+  const [chosenTier, setChosenTier] = useState<PaidTier | null>(null);
+  const selectedTier = chosenTier ?? requiredTier ?? (tier === 'free' ? 'currents' : tier);
 
   function getPriceText(paidTier: PaidTier): string | undefined {
     if (!Array.isArray(products)) return undefined;
@@ -85,6 +85,7 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <Sheet title="Plan further ahead" subtitle="Two yearly plans">
+      <PaywallBanner />
       <SubscriptionStatus />
       <View role="radiogroup" aria-label="Plan" style={styles.tiers}>
         {PAID_TIERS.map((paidTier) => (
@@ -94,7 +95,7 @@ export function PaywallScreen(): ReactElement {
             priceText={getPriceText(paidTier)}
             badge={getBadge(paidTier)}
             isSelected={paidTier === selectedTier}
-            onSelect={() => setSelectedTier(paidTier)}
+            onSelect={() => setChosenTier(paidTier)}
           />
         ))}
       </View>

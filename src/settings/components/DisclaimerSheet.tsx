@@ -6,7 +6,7 @@ import { DisclaimerText } from './DisclaimerText';
 
 export function DisclaimerSheet(): ReactElement {
   return (
-    <Sheet title="Disclaimer" subtitle="What Bayturn can and cannot tell you">
+    <Sheet title="Disclaimer" subtitle="Read before you go in">
       <DisclaimerText />
     </Sheet>
   );

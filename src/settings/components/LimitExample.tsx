@@ -27,7 +27,7 @@ export function LimitExample(): ReactElement {
         height={84}
       />
       <AppText variant="secondary" color="secondaryText" style={styles.caption}>
-        {`Example: a ${formatSpeed(EXAMPLE_PEAK_MPS, speedUnit)} stream leaves `}
+        {`Example, ${formatSpeed(EXAMPLE_PEAK_MPS, speedUnit)} peak: `}
         <AppText variant="secondary" color="slack" isBold>
           {formatDuration(window.endTimeMs - window.startTimeMs)}
         </AppText>
