@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDaylight, isSunUp } from '@/time/daylight';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
