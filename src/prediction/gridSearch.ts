@@ -3,6 +3,9 @@ import type { GridAxes } from '@/prediction/tidalModel';
 
 /** A site's node is at least this far below chart datum, so it holds water at every tide. */
 const MIN_SITE_DEPTH_M = 0.5;
+/** About one cell of the current grid along the shore. */
+const MAX_OPEN_WATER_DISTANCE_M = 200;
+const SITE_SEARCH_RADIUS = 2;
 
 /** Index of the last axis value at or below `value`, or -1 if there is none. */
 export function findAxisIndex(axis: ArrayLike<number>, value: number): number {
@@ -51,13 +54,23 @@ export function findNearestGridIndex(
 }
 
 /**
- * Grid index of the wet node that predicts a site, or -1. `getDepthM` returns the depth below
- * chart datum, or NaN where the grid has no data.
+ * Grid index of the wet node that predicts a site, or -1. A node beside land averages in the zero
+ * flow through the shore and understates the stream at a pier's head, so a nearby node with data
+ * on all four sides takes precedence. `getDepthM` returns the depth below chart datum, or NaN where
+ * the grid has no data.
  */
 export function findSiteGridIndex(
   axes: GridAxes,
   site: Position,
   getDepthM: (gridIndex: number) => number,
 ): number {
-  return findNearestGridIndex(axes, site, 2, (index) => getDepthM(index) >= MIN_SITE_DEPTH_M);
+  const neighbourOffsets = [-1, 1, -axes.lons.length, axes.lons.length];
+  const isWet = (index: number): boolean => getDepthM(index) >= MIN_SITE_DEPTH_M;
+  const isNearbyOpenWater = (index: number): boolean =>
+    isWet(index) &&
+    getPlanarDistanceM(site, getGridPosition(axes, index)) <= MAX_OPEN_WATER_DISTANCE_M &&
+    neighbourOffsets.every((offset) => Number.isFinite(getDepthM(index + offset)));
+  const openWaterIndex = findNearestGridIndex(axes, site, SITE_SEARCH_RADIUS, isNearbyOpenWater);
+  if (openWaterIndex >= 0) return openWaterIndex;
+  return findNearestGridIndex(axes, site, SITE_SEARCH_RADIUS, isWet);
 }

@@ -37,7 +37,7 @@ function findSiteWeights(model: TidalModel, site: Site): PointWeights | null {
   return { bayIndex, nodes: [grid.nodeIndexes[gridIndex]], weights: [1], site };
 }
 
-/** The nearest wet node at a site, and bilinear weights elsewhere. Null where there is no data. */
+/** One node at a site, and bilinear weights elsewhere. Null where there is no data. */
 export function findPointWeights(model: TidalModel, position: Position): PointWeights | null {
   const { site, distanceM } = findNearestSite(position);
   const atSite = distanceM < BLEND_RADIUS_M ? findSiteWeights(model, site) : null;

@@ -105,6 +105,22 @@ describe('a site', () => {
     expect(getSpeedMps(model, pier)).toBeCloseTo(2, 3);
   });
 
+  it.each([
+    { spacingM: 150, expectedMps: 2 },
+    { spacingM: 250, expectedMps: 1 },
+  ])(
+    'prefers open water to a shore node only within 200 m (spacing $spacingM m)',
+    ({ spacingM, expectedMps }) => {
+      const lons = [-1, 0, 1, 2].map((column) => moveEast(pier, column * spacingM).lon);
+      const model = createSyntheticTidalModel({
+        lons,
+        lats: [pier.lat - 0.001, pier.lat, pier.lat + 0.001],
+        getNode: ({ lon }) => [null, SLOW, FAST, FAST][lons.indexOf(lon)],
+      });
+      expect(getSpeedMps(model, pier)).toBeCloseTo(expectedMps, 3);
+    },
+  );
+
   it('has data although its position is on the shore', () => {
     expect(getSpeedMps(createCellModel(origin, SLOW, FAST, [50, 250]), pier)).toBeCloseTo(1, 3);
   });
