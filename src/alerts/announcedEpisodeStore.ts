@@ -22,7 +22,6 @@ export const announcedEpisodesRecord = createStoredRecord<AnnouncedEpisode[]>({
   ),
   defaultValue: [],
   label: 'wind alert history',
-  isDisposable: true,
 });
 
 /** Keeps the episodes shown by `nowMs`, and replaces the others with those of `scheduledAlerts`. */

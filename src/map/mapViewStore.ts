@@ -38,7 +38,6 @@ export const cameraRecord = createStoredRecord<{ camera: MapCamera | null }>({
   schema: z.object({ camera: cameraSchema.nullable() }),
   defaultValue: { camera: null },
   label: 'map view',
-  isDisposable: true,
 });
 
 export function updateLayerChoices(changes: Partial<LayerChoices>): void {

@@ -13,8 +13,6 @@ interface StoredRecordOptions<Value> {
   defaultValue: Value;
   /** The user's name for the content, as in "Your spots could not be saved". */
   label: string;
-  /** For a value that the app can recreate: it gets no backup, and its faults are not reported. */
-  isDisposable?: boolean;
 }
 
 type Update<Value> = (value: Value) => Value;
@@ -39,7 +37,6 @@ export function createStoredRecord<Value extends object>({
   schema,
   defaultValue,
   label,
-  isDisposable = false,
 }: StoredRecordOptions<Value>): StoredRecord<Value> {
   const envelopeSchema = z.object({ version: z.literal(version), value: z.unknown() });
   const writeFaultMessage = `Your ${label} could not be saved. Free some space on your phone and try again.`;
@@ -51,10 +48,6 @@ export function createStoredRecord<Value extends object>({
 
   function publishValue(value: Value): void {
     state.value = ref(value);
-  }
-
-  function reportFault(message: string): void {
-    if (!isDisposable) reportStorageFault(message);
   }
 
   /** Returns the valid part of the value in `text`. Throws when no part is usable. */
@@ -98,13 +91,13 @@ export function createStoredRecord<Value extends object>({
 
   async function writeEntry(value: Value): Promise<boolean> {
     try {
-      if (entryStatus !== 'valid' && !isDisposable) await backUpEntry();
+      if (entryStatus !== 'valid') await backUpEntry();
       await AsyncStorage.setItem(key, JSON.stringify({ version, value }));
       entryStatus = 'valid';
       dismissStorageFault(writeFaultMessage);
       return true;
     } catch {
-      reportFault(writeFaultMessage);
+      reportStorageFault(writeFaultMessage);
       return false;
     }
   }
@@ -118,7 +111,7 @@ export function createStoredRecord<Value extends object>({
         publishValue(storedValue ?? defaultValue);
         if (entryStatus === 'valid') return;
         const subject = storedValue ? `Some of your ${label}` : `Your ${label}`;
-        reportFault(`${subject} could not be read. The saved copy has been kept.`);
+        reportStorageFault(`${subject} could not be read. The saved copy has been kept.`);
       }),
     save: (update) =>
       enqueue(async () => {

@@ -23,7 +23,6 @@ export const forecastRecord = createStoredRecord<{ forecast: PackedForecast | nu
   schema: z.object({ forecast: packedForecastSchema.nullable() }),
   defaultValue: { forecast: null },
   label: 'downloaded forecast',
-  isDisposable: true,
 });
 
 export const refreshStore = proxy({
