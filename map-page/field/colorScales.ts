@@ -14,8 +14,8 @@ import type { ColorScale } from './colorField';
 import { getRampMaximum, parseHexColor, sampleRamp } from './colorRamp';
 
 const MAX_OPACITY = 0.9;
-/** Weather varies little over a view, so the chart shows through to give it shape. */
-const WEATHER_OPACITY = 0.62;
+/** Wind and CAPE vary little over a view, so the chart shows through to give them shape. */
+const WEATHER_OPACITY = 0.55;
 
 /** With this maximum, 500 and 1500 J/kg fall exactly on entries of the colour table. */
 const MAX_CAPE_J_PER_KG = 2550;
@@ -33,7 +33,7 @@ export const CURRENT_SCALE = createRampScale(
 
 export const WIND_SCALE = createRampScale(WIND_SPEED_RAMP, () => WEATHER_OPACITY);
 
-export const WAVE_SCALE = createRampScale(WAVE_HEIGHT_RAMP, () => WEATHER_OPACITY);
+export const WAVE_SCALE = createRampScale(WAVE_HEIGHT_RAMP, () => MAX_OPACITY);
 
 export function createStormScale(colorScheme: ColorScheme): ColorScale {
   return {

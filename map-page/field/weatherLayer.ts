@@ -65,7 +65,7 @@ const SAMPLE_EDGE_FADE = createEdgeFade(
   () => true,
 );
 
-/** Lies beneath each weather layer, so that water beyond its data does not look calm. */
+/** Lies beneath the wave layer, so that the sea beyond the model does not look calm. */
 const UNKNOWN_FIELD = createColorField(
   SAMPLE_AXES,
   SAMPLE_EDGE_FADE.map(() => 255),
@@ -122,13 +122,14 @@ export function createWeatherLayer(
       const scale = createStormScale(layers.colorScheme);
       return [createSampledField(scale, (sample) => sample?.capeJPerKg)];
     }
-    return bayIndexes.map((bayIndex) => {
+    const waveFields = bayIndexes.map((bayIndex) => {
       const { waterDepthsM } = currentField.bays[bayIndex];
       const { waveHeightsM } = conditionsField.bays[bayIndex];
       return createNodeColorField(currentField.model, bayIndex, WAVE_SCALE, (node) =>
         waterDepthsM[node] <= DRY_DEPTH_M ? null : waveHeightsM[node],
       );
     });
+    return [UNKNOWN_FIELD, ...waveFields];
   }
 
   const flagScale = createWindAgainstCurrentScale(layers.colorScheme);
@@ -140,7 +141,7 @@ export function createWeatherLayer(
   });
 
   return {
-    colorFields: [UNKNOWN_FIELD, ...createValueFields(), ...flagFields],
+    colorFields: [...createValueFields(), ...flagFields],
     getVelocity(world) {
       const position = convertWorldToPosition(world);
       const wind = sampleWeather(grid, position, timeMs)?.wind;
