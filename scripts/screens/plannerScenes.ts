@@ -38,6 +38,14 @@ export const PLANNER_SCENES: Scene[] = [
     records: { follows, spots },
   },
   {
+    name: 'planner-windows',
+    route: '/planner',
+    parameters: COMPLETE,
+    records: { follows, spots },
+    prepare: (page) =>
+      page.getByText(/^\d+ windows$/).evaluate((element) => element.scrollIntoView()),
+  },
+  {
     name: 'planner-filtered',
     route: '/planner',
     parameters: COMPLETE,

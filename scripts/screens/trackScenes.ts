@@ -83,6 +83,6 @@ export const TRACK_SCENES: Scene[] = [
     name: 'recording-denied',
     route: '/',
     parameters: { location: 'denied' },
-    prepare: recordUntil('Open system settings'),
+    prepare: recordUntil('Open settings'),
   },
 ];

@@ -90,6 +90,10 @@ export const WEATHER_SCENES: Scene[] = [
     prepare: (page) => revealText(page, /^Slack$/),
   }),
   createAlertsScene('alerts-empty', 'None has alerts yet', { parameters: { tier: 'currents' } }),
+  createAlertsScene('alerts-choosing', '', {
+    parameters: { tier: 'currents' },
+    prepare: (page) => page.getByText('Choose sites and spots').click(),
+  }),
   createAlertsScene('alerts-denied', 'Notifications off in system settings.', {
     parameters: { tier: 'complete', notifications: 'denied' },
     records: { follows: FOLLOWS },

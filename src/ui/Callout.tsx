@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { type ColorRole, getTintColor } from './palette';
+import { applyOpacity, type ColorRole, getTintColor } from './palette';
 import { MIN_TOUCH_SIZE, RADII, usePalette } from './theme';
 import { Touchable } from './Touchable';
 
@@ -26,9 +26,11 @@ const TONES: Record<CalloutTone, { color: ColorRole; icon: IconName }> = {
 
 export function Callout({ tone = 'info', message, action, onDismiss }: CalloutProps): ReactElement {
   const { color, icon } = TONES[tone];
-  const backgroundColor = getTintColor(usePalette(), color);
+  const palette = usePalette();
+  const backgroundColor = getTintColor(palette, color);
+  const borderColor = applyOpacity(palette[color], 0.2);
   return (
-    <View style={[styles.callout, { backgroundColor }]}>
+    <View style={[styles.callout, { backgroundColor, borderColor }]}>
       <View style={styles.icon}>
         <Icon name={icon} size={20} color={color} />
       </View>
@@ -56,7 +58,7 @@ export function Callout({ tone = 'info', message, action, onDismiss }: CalloutPr
 }
 
 const styles = StyleSheet.create({
-  callout: { flexDirection: 'row', paddingLeft: 14, borderRadius: RADII.card },
+  callout: { flexDirection: 'row', paddingLeft: 14, borderWidth: 1, borderRadius: RADII.card },
   icon: { paddingTop: 11 },
   content: { flex: 1, paddingVertical: 12, paddingLeft: 10, paddingRight: 14 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginBottom: -10 },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
+import { joinUnits } from './joinUnits';
 import { SectionTitle } from './SectionTitle';
 import { GUTTER } from './theme';
 
@@ -29,7 +30,7 @@ export function RowGroup({ title, footnote, children }: RowGroupProps): ReactEle
       </Card>
       {footnote && (
         <AppText variant="caption" color="secondaryText" style={styles.footnote}>
-          {footnote}
+          {joinUnits(footnote)}
         </AppText>
       )}
     </View>

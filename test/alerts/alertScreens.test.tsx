@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/time/durations';
 import { formatDateTime } from '@/time/formatTime';
 
 import { advanceTimers } from '../support/renderApp';
-import { pressButton, setSwitch } from '../support/userInput';
+import { pressButton, pressText, setSwitch } from '../support/userInput';
 import { RIP_SLACKS, createSquallGrid, renderAlerts, getLeadsMin } from './renderAlerts';
 
 const DENIED_MESSAGE = 'Notifications off in system settings.';
@@ -49,6 +49,13 @@ describe('the Alerts screen', () => {
     const { scheduler } = await renderAlerts({ grid: createSquallGrid(15) });
     await setSwitch('Wind alerts', false);
     expect(new Set(scheduler.getPending().map(({ kind }) => kind))).toEqual(new Set(['slack']));
+  });
+
+  test('turns on alerts for a site chosen from the full list', async () => {
+    const { scheduler } = await renderAlerts({ targetIds: [] });
+    await pressText('Choose sites and spots');
+    await setSwitch('The Rip', true);
+    expect(scheduler.getPending()).not.toEqual([]);
   });
 
   test('keeps a site that is switched off in the list', async () => {
@@ -103,7 +110,9 @@ describe('a reminder', () => {
 
   test('is listed at the new time of a slack that has moved', async () => {
     await renderStoredReminder(timeMs + 20 * MINUTE_MS);
-    expect(screen.getByText(`Slack ${formatDateTime(timeMs)}`)).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Slack ${formatDateTime(timeMs)} ±`, { exact: false }),
+    ).toBeOnTheScreen();
   });
 
   test('whose slack no longer exists is listed as not scheduled', async () => {

@@ -63,7 +63,7 @@ describe('recording overlay', () => {
     const { services } = await renderApp('/');
     services.locationSource.requestPermission.mockResolvedValue('denied');
     await pressButton('Record a track');
-    await pressButton('Open system settings');
+    await pressButton('Open settings');
     expect(services.systemUi.openSettings).toHaveBeenCalled();
   });
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/services/services';
@@ -30,13 +29,18 @@ function AlertTargetRow({ target }: { target: Target }): ReactElement {
   );
 }
 
-/** The sites and spots with alerts. One that is switched off stays listed until the sheet closes. */
+/**
+ * The sites and spots with alerts, or all of them once the user asks to choose. One that is
+ * switched off stays listed until the sheet closes.
+ */
 export function AlertTargetList(): ReactElement {
   const targets = useTargets();
   const [listedIds, setListedIds] = useState<ReadonlySet<string>>(new Set());
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const [isChoosing, setIsChoosing] = useState(false);
   const listedTargets = targets.filter(
-    ({ id, isAlertEnabled }) => isAlertEnabled || listedIds.has(id),
+    ({ id, isAlertEnabled, isHidden }) =>
+      isAlertEnabled || listedIds.has(id) || (isChoosing && !isHidden),
   );
   if (listedTargets.some(({ id }) => !listedIds.has(id))) {
     setListedIds(new Set(listedTargets.map(({ id }) => id)));
@@ -54,16 +58,14 @@ export function AlertTargetList(): ReactElement {
           onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
         />
       )}
-      <ListRow
-        icon="add"
-        title="Choose a site or spot"
-        subtitle={
-          listedTargets.length === 0
-            ? 'None has alerts yet. Open one and turn on Alerts.'
-            : undefined
-        }
-        onPress={() => router.push('/slack')}
-      />
+      {!isChoosing && (
+        <ListRow
+          icon="add"
+          title="Choose sites and spots"
+          subtitle={listedTargets.length === 0 ? 'None has alerts yet' : undefined}
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
     </RowGroup>
   );
 }

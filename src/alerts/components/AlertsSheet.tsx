@@ -49,9 +49,10 @@ export function AlertsSheet(): ReactElement {
   return (
     <Sheet title="Alerts">
       <NotificationNotice isAlertExpected={isAlertExpected} />
+      {/* The sections below change height when a switch changes. */}
+      <AlertTargetList />
       {isAlertExpected && <NextAlertList />}
       <ReminderList />
-      <AlertTargetList />
       <AlertSettings />
       {openExactAlarmSettings && (
         <RowGroup footnote="Without this permission, Android can deliver an alert up to an hour late.">

@@ -27,7 +27,7 @@ function formatCoverage({ alerts, lastRecurringAlert }: AlertPlan): string | und
   const isFull = alerts.length === MAX_PENDING_ALERT_COUNT;
   const limitText = isFull ? ` Your phone holds ${MAX_PENDING_ALERT_COUNT} at a time.` : '';
   if (!lastRecurringAlert) return limitText.trim() || undefined;
-  return `Alerts are scheduled until ${formatDateTime(lastRecurringAlert.fireAtMs)}.${limitText} Open Bayturn before then to schedule more.`;
+  return `Alerts are scheduled until ${formatDateTime(lastRecurringAlert.fireAtMs)}. Open Bayturn before then to schedule more.${limitText}`;
 }
 
 function getIcon(alert: PlannedAlert): IconName {

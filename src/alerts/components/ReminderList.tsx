@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 
+import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { useNowMs } from '@/services/clockStore';
+import { getTidalModel } from '@/services/tidalModelStore';
+import { formatUncertainty } from '@/slack/slackText';
 import { useTargets } from '@/spots/targets';
 import { useStoredValue } from '@/storage/useStoredValue';
 import { formatDateTime } from '@/time/formatTime';
@@ -29,6 +32,8 @@ export function ReminderList(): ReactElement | null {
     <RowGroup title="Reminders">
       {rows.map(({ target, slackTimeMs }) => {
         const timeText = formatDateTime(slackTimeMs, nowMs);
+        const point = getPredictionPoint(getTidalModel(), target);
+        const uncertaintyText = point ? ` ${formatUncertainty(point.confidence)}` : '';
         const isUnscheduled =
           permission === 'granted' &&
           plan?.alerts.every(
@@ -39,7 +44,9 @@ export function ReminderList(): ReactElement | null {
             key={`${target.id} ${slackTimeMs}`}
             title={target.name}
             subtitle={
-              isUnscheduled ? `Not scheduled: no slack near ${timeText}` : `Slack ${timeText}`
+              isUnscheduled
+                ? `Not scheduled: no slack near ${timeText}`
+                : `Slack ${timeText}${uncertaintyText}`
             }
             trailing={
               <IconButton

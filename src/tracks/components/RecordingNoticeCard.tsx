@@ -54,7 +54,7 @@ export function RecordingNoticeCard({ notice }: { notice: RecordingNotice }): Re
   const { tone, message, action } = NOTICES[notice];
   const actions: Record<NoticeAction, { label: string; onPress(): void }> = {
     settings: {
-      label: 'Open system settings',
+      label: 'Open settings',
       onPress: () => {
         dismissRecordingNotice();
         void services.systemUi.openSettings();
