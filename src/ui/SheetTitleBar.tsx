@@ -19,7 +19,7 @@ export interface SheetTitleBarProps {
 
 /** The title bar never scrolls, so a long title must leave room for the content. */
 const MAX_LARGE_TITLE_LENGTH = 20;
-const MAX_TITLE_FONT_SCALES = { title: 1.5, headline: 1.2 };
+const MAX_TITLE_FONT_SCALES = { title: 1.5, headline: 1.4 };
 
 export function SheetTitleBar({
   title,

@@ -6,6 +6,7 @@ import { NO_SLACK_MESSAGE } from '@/slack/slackText';
 import { useSlackOutlook } from '@/slack/useSlackOutlook';
 import { BAY_NAMES, type Target, useTargets } from '@/spots/targets';
 import { ActionButton } from '@/ui/ActionButton';
+import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { SwitchRow } from '@/ui/SwitchRow';
@@ -63,6 +64,7 @@ export function AlertTargetList(): ReactElement {
           icon="add"
           title="Choose sites and spots"
           subtitle={listedTargets.length === 0 ? 'None has alerts yet' : undefined}
+          trailing={<Icon name="chevron-down" size={18} color="secondaryText" />}
           onPress={() => setIsChoosing(true)}
         />
       )}
