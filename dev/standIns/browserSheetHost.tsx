@@ -13,6 +13,9 @@ const PASS_THROUGH_CSS = `
     background: transparent !important;
   }`;
 
+// react-native-web ignores `thumbColor` while a switch is on.
+const SWITCH_THUMB_CSS = `div:has(+ input[role="switch"]) { background: white !important; }`;
+
 /** Draws a form sheet. A press on the grabber moves to the next detent. */
 function BrowserSheetFrame({ layout, children }: SheetFrameProps): ReactElement {
   const palette = usePalette();
@@ -21,7 +24,7 @@ function BrowserSheetFrame({ layout, children }: SheetFrameProps): ReactElement 
   const isDimmed = !layout.isMapInteractive || detentIndex > 0;
   return (
     <View style={[styles.screen, !isFocused && styles.hidden]}>
-      <style>{PASS_THROUGH_CSS}</style>
+      <style>{PASS_THROUGH_CSS + SWITCH_THUMB_CSS}</style>
       {isDimmed && (
         <Pressable
           aria-hidden

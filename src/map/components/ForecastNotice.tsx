@@ -22,11 +22,7 @@ export function ForecastNotice(): ReactElement | null {
   const { timeMs } = useMapTime();
   if (!isAllowed || weatherLayer === 'none') return null;
   if (grid && !sampleWeather(grid, RIP_SITE, timeMs)) {
-    return (
-      <Card>
-        <Callout message="No forecast for this time." />
-      </Card>
-    );
+    return <Callout message="No forecast for this time." />;
   }
   if (grid && !isStale) return null;
   return (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/services/services';
 import { Callout } from '@/ui/Callout';
-import { Card } from '@/ui/Card';
 
 import type { LocateFailure } from '../useLocate';
 
@@ -21,13 +20,11 @@ export function LocateNotice({ failure, onDismiss }: LocateNoticeProps): ReactEl
   const { systemUi } = useServices();
   const settingsAction = { label: 'Open settings', onPress: () => void systemUi.openSettings() };
   return (
-    <Card>
-      <Callout
-        tone={failure === 'outside' ? 'info' : 'warning'}
-        message={MESSAGES[failure]}
-        action={failure === 'denied' ? settingsAction : undefined}
-        onDismiss={onDismiss}
-      />
-    </Card>
+    <Callout
+      tone={failure === 'outside' ? 'info' : 'warning'}
+      message={MESSAGES[failure]}
+      action={failure === 'denied' ? settingsAction : undefined}
+      onDismiss={onDismiss}
+    />
   );
 }
