@@ -4,7 +4,7 @@ import { BAY_CONFIGURATIONS } from './bays/bayConfigurations';
 import { logProgress, runPipelineCommand } from './commandLine';
 import { encodeTidalModel } from './encoding/encodeTidalModel';
 import { buildFetchTable } from './fetch/buildFetchTable';
-import { getDepthInputPaths, loadDepthModel } from './loadDepthModel';
+import { loadDepthModel } from './loadDepthModel';
 import { writeMapLayers } from './map-layers/writeMapLayers';
 import { buildTidalModel } from './output/buildTidalModel';
 import { readRipEvents } from './references/referenceTables';
@@ -28,12 +28,8 @@ runPipelineCommand(async ({ dataDirectory }) => {
   logProgress('Wave fetch');
   const fetchTable = await runCachedStage({
     name: 'fetch',
-    inputPaths: [
-      ...getDepthInputPaths(dataDirectory),
-      'pipeline/fetch',
-      'pipeline/encoding',
-      'src/prediction/waves/fetchTable.ts',
-    ],
+    modulePath: 'pipeline/fetch/buildFetchTable.ts',
+    inputValues: depthModel,
     compute: () => buildFetchTable(depthModel),
   });
   writeFileSync('assets/data/fetch.bin', fetchTable);

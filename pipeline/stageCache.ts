@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { type BinaryLike, createHash } from 'node:crypto';
 import {
   existsSync,
   mkdirSync,
@@ -9,35 +9,56 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { types } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
+
+import { buildSync } from 'esbuild';
 
 const CACHE_DIRECTORY = 'build/cache';
 
 export interface Stage<Result> {
   name: string;
-  /** Files and directories whose content the result depends on. */
-  inputPaths: readonly string[];
+  /** The module that computes the result. Its code, with everything it imports, is an input. */
+  modulePath: string;
+  /** Data files and directories that the result depends on. */
+  inputPaths?: readonly string[];
   /** Plain data and typed arrays that the result depends on. */
   inputValues?: unknown;
   compute: () => Result | Promise<Result>;
 }
 
-function listFiles(path: string): string[] {
-  if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path)
-    .sort()
-    .flatMap((name) => listFiles(join(path, name)));
+function hashContent(content: BinaryLike): string {
+  return createHash('sha256').update(content).digest('hex');
 }
 
-function hashInputs({ inputPaths, inputValues }: Stage<unknown>): string {
-  const hash = createHash('sha256');
-  for (const path of inputPaths.flatMap(listFiles)) hash.update(readFileSync(path));
-  hash.update(
-    JSON.stringify([inputValues], (_key, value: unknown) =>
-      ArrayBuffer.isView(value) ? Array.from(value as Float64Array) : value,
-    ),
+/** Bundles and minifies the module, so that a comment or an unused export changes no key. */
+function hashModule(modulePath: string): string {
+  const { outputFiles } = buildSync({
+    entryPoints: [modulePath],
+    bundle: true,
+    minify: true,
+    platform: 'node',
+    format: 'esm',
+    write: false,
+  });
+  return hashContent(outputFiles[0].contents);
+}
+
+/** A directory's hash includes its entries' names, because a file's name can select its role. */
+function hashPath(path: string): string {
+  if (!statSync(path).isDirectory()) return hashContent(readFileSync(path));
+  const entries = readdirSync(path)
+    .sort()
+    .map((name) => [name, hashPath(join(path, name))]);
+  return hashContent(JSON.stringify(entries));
+}
+
+function hashInputs({ modulePath, inputPaths = [], inputValues }: Stage<unknown>): string {
+  const inputs = [hashModule(modulePath), inputPaths.map(hashPath), inputValues];
+  const text = JSON.stringify(inputs, (_key, value: unknown) =>
+    types.isTypedArray(value) ? hashContent(value) : value,
   );
-  return hash.digest('hex').slice(0, 16);
+  return hashContent(text).slice(0, 16);
 }
 
 /** Returns the stage's stored result if its inputs are unchanged; otherwise computes and stores it. */

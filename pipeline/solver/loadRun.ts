@@ -1,17 +1,12 @@
 import { fork } from 'node:child_process';
 
 import type { BayConfiguration } from '../bays/bayConfiguration';
-import { FORCING_CONSTITUENTS } from '../harmonics/constituents';
 import type { TideStations } from '../references/tideStations';
 import { runCachedStage } from '../stageCache';
 import type { BayGrid } from './bayGrid';
 import { createBoundaryForcing, type ForcingComponent } from './boundaryForcing';
 import type { RunRecord, RunSchedule } from './runSolver';
 import type { SolverGrid } from './solverGrid';
-
-const SOLVER_SOURCE_PATHS = ['faces', 'kernels', 'shallowWater', 'runSolver'].map(
-  (name) => `pipeline/solver/${name}.ts`,
-);
 
 export interface SolverJob {
   name: string;
@@ -50,8 +45,8 @@ export async function loadRun(
   const forcing = createBoundaryForcing(bay.forcingAnchors, grid, stations);
   const record = await runCachedStage({
     name,
-    inputPaths: SOLVER_SOURCE_PATHS,
-    inputValues: [grid, forcing, schedule, FORCING_CONSTITUENTS],
+    modulePath: 'pipeline/solver/runSolver.ts',
+    inputValues: [grid, forcing, schedule],
     compute: () => runInChildProcess({ name, grid, forcing, schedule }),
   });
   return { bay, grid, record };

@@ -49,12 +49,12 @@ export function readSeries(record: RunRecord, quantity: RunQuantity, index: numb
 function createRecord(cellCount: number, wetIndexes: Int32Array, schedule: RunSchedule): RunRecord {
   const { startTimeMs, sampleIntervalMs, sampleCount } = schedule;
   const offsets = new Int32Array(cellCount).fill(-1);
-  wetIndexes.forEach((index, position) => (offsets[index] = position * sampleCount));
+  wetIndexes.forEach((index, wetIndex) => (offsets[index] = wetIndex * sampleCount));
   const createSamples = (): Int16Array => new Int16Array(wetIndexes.length * sampleCount);
   return {
     timesMs: Array.from(
       { length: sampleCount },
-      (_, count) => startTimeMs + count * sampleIntervalMs,
+      (_, sample) => startTimeMs + sample * sampleIntervalMs,
     ),
     offsets,
     samples: { level: createSamples(), east: createSamples(), north: createSamples() },
@@ -84,7 +84,7 @@ export function runSolver(
     boundaryLevelsM.fill(0);
     for (const { terms, weights } of forcing) {
       const levelM = ramp * evaluateTerms(terms, basis);
-      weights.forEach((weight, position) => (boundaryLevelsM[position] += weight * levelM));
+      weights.forEach((weight, cell) => (boundaryLevelsM[cell] += weight * levelM));
     }
     advanceStep(state, boundaryLevelsM);
   }
@@ -98,10 +98,10 @@ export function runSolver(
       if (isTooFast || !Number.isFinite(state.levelsM[index])) {
         throw new Error(`Unstable at cell ${index}, sample ${sample}; reduce stepS.`);
       }
-      const position = record.offsets[index] + sample;
-      record.samples.level[position] = Math.round(state.levelsM[index] * QUANTISATION_FACTOR);
-      record.samples.east[position] = Math.round(eastMps * QUANTISATION_FACTOR);
-      record.samples.north[position] = Math.round(northMps * QUANTISATION_FACTOR);
+      const offset = record.offsets[index] + sample;
+      record.samples.level[offset] = Math.round(state.levelsM[index] * QUANTISATION_FACTOR);
+      record.samples.east[offset] = Math.round(eastMps * QUANTISATION_FACTOR);
+      record.samples.north[offset] = Math.round(northMps * QUANTISATION_FACTOR);
     }
     onProgress?.((sample + 1) / schedule.sampleCount);
   });

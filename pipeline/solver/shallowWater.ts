@@ -95,7 +95,7 @@ export function createShallowWaterState(grid: SolverGrid): ShallowWaterState {
 /** Advances by one step, during which `grid.boundaryIndexes` stand at `boundaryLevelsM`. */
 export function advanceStep(state: ShallowWaterState, boundaryLevelsM: ArrayLike<number>): void {
   const { grid, levelsM, kernels, wetRuns, substepRuns } = state;
-  grid.boundaryIndexes.forEach((index, position) => (levelsM[index] = boundaryLevelsM[position]));
+  grid.boundaryIndexes.forEach((index, cell) => (levelsM[index] = boundaryLevelsM[cell]));
   for (const { start, end } of wetRuns) {
     kernels.updateSections(start, end, true);
     kernels.updateSections(start, end, false);

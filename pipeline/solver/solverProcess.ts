@@ -10,5 +10,7 @@ process.once('message', ({ name, grid, forcing, schedule }: SolverJob) => {
     reportedTenths = Math.floor(10 * fraction);
     logProgress(`${name}: ${10 * reportedTenths}%`);
   });
+  const { user, system } = process.cpuUsage();
+  logProgress(`${name}: finished in ${((user + system) / 1e6).toFixed(0)} s of CPU time`);
   process.send?.(record, () => process.disconnect());
 });
