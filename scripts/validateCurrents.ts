@@ -35,7 +35,7 @@ runPipelineCommand(({ dataDirectory }) => {
       report.stationErrors,
     ),
     validateStonyPoint(model, readStonyPointTides(dataDirectory)),
-    validateWesternPort(model),
+    validateWesternPort(model, report.westernPortDryingAreaKm2),
     validateCompas(model, readCompasPoints(dataDirectory)),
     describeSites(model),
   ];

@@ -40,8 +40,7 @@ export interface BayConfiguration {
   maxDepthM: number;
   /** A divisor of 600 in which the fastest stream crosses less than half a cell. */
   stepS: number;
-  /** Returns Manning's n for a cell whose depth below mean sea level is `depthM`. */
-  getManningCoefficient: (lon: number, lat: number, depthM: number) => number;
+  getManningCoefficient: (lon: number, lat: number) => number;
   /** Ascending in longitude; interpolated linearly between anchors and constant beyond them. */
   forcingAnchors: readonly ForcingAnchor[];
   stationTargets: readonly StationTarget[];

@@ -53,7 +53,7 @@ export const WESTERN_PORT: BayConfiguration = {
   // The tide in Bass Strait grows and comes later towards the east.
   forcingAnchors: [
     { lon: 145.05, stationId: 'flinders', amplitudeFactor: 0.985, delayMin: 3.5 },
-    { lon: 145.4, stationId: 'flinders', amplitudeFactor: 1.11, delayMin: 9 },
+    { lon: 145.4, stationId: 'flinders', amplitudeFactor: 1.14, delayMin: 9 },
   ],
   stationTargets: [
     { stationId: 'stony-point', amplitudeTolerance: 0.05, timeToleranceMin: 8 },

@@ -1,8 +1,9 @@
+import { BAY_BOUNDS } from '@/prediction/geometry';
 import { RIP_SITE } from '@/prediction/sites';
 
 import { assimilateRip } from '../assimilation/assimilateRip';
 import { logProgress } from '../commandLine';
-import { type DepthModel } from '../depth/depthModel';
+import type { DepthModel } from '../depth/depthModel';
 import { getCellIndex } from '../depth/grid';
 import type { BaySource, TidalModelSource } from '../encoding/tidalModelSource';
 import { CURRENT_CONSTITUENTS, LEVEL_CONSTITUENTS } from '../harmonics/constituents';
@@ -10,6 +11,7 @@ import type { StreamEvent } from '../references/referenceTables';
 import { getStationPhasor, type TideStations } from '../references/tideStations';
 import { readSlackSpread } from '../sensitivity/slackSpreadFile';
 import type { BayRun } from '../solver/loadRun';
+import { measureDryingAreaKm2 } from '../validation/dryingArea';
 import { crossValidateRip } from '../validation/ripScore';
 import type { SolverReport } from '../validation/solverReport';
 import { summariseErrors } from '../validation/statistics';
@@ -24,7 +26,11 @@ export function buildTidalModel(
   stations: TideStations,
   ripEvents: readonly StreamEvent[],
 ): { source: TidalModelSource; report: SolverReport } {
-  const report: SolverReport = { stationErrors: {}, ripAlongTerms: [] };
+  const report: SolverReport = {
+    stationErrors: {},
+    ripAlongTerms: [],
+    westernPortDryingAreaKm2: measureDryingAreaKm2(depthModel, BAY_BOUNDS.WP),
+  };
   const bays = runs.map((run): BaySource => {
     const { id, name, inferenceStationId } = run.bay;
     logProgress(`${name}: harmonic analysis and assimilation`);

@@ -141,7 +141,7 @@ export function createBayGrid(
       grid.depthsM[index] = convertDepth(cell.depthM);
       grid.depthQualityCodes[index] = DEPTH_QUALITIES.indexOf(cell.quality);
       grid.manningCoefficients[index] =
-        frictionFactor * configuration.getManningCoefficient(lon, lat, grid.depthsM[index]);
+        frictionFactor * configuration.getManningCoefficient(lon, lat);
       grid.westFaceDepthsM[index] = getFaceDepthM({ west, south, east: west, north }, index - 1);
       grid.southFaceDepthsM[index] = getFaceDepthM(
         { west, south, east, north: south },

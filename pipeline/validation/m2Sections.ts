@@ -71,10 +71,10 @@ export function validateCompas(
   model: TidalModel,
   entries: readonly ConstituentTableEntry[],
 ): ValidationSection {
-  const comparisons = entries.map(({ name, phasors }, index) => ({
-    name,
-    modelled: getAlongAxisM2(model, entries[index]),
-    reference: phasors.M2,
+  const comparisons = entries.map((entry) => ({
+    name: entry.name,
+    modelled: getAlongAxisM2(model, entry),
+    reference: entry.phasors.M2,
   }));
   return {
     title: "Current M2 against CSIRO's COMPAS model (not fitted)",

@@ -11,16 +11,16 @@ import { type Check, requirePoint, requireSitePoint, type ValidationSection } fr
 import { LIMIT_MPS } from './ripScore';
 import { type ErrorSummary, summariseErrors } from './statistics';
 
-export const SURVEY_START_TIME_MS = Date.UTC(2026, 0, 21);
-const SURVEY_END_TIME_MS = SURVEY_START_TIME_MS + 59 * DAY_MS;
+export const SAMPLE_START_TIME_MS = Date.UTC(2026, 0, 21);
+const SAMPLE_END_TIME_MS = SAMPLE_START_TIME_MS + 59 * DAY_MS;
 
 export function measurePeakSpeedsKn(point: PredictionPoint): ErrorSummary {
-  const peaks = findPeaks(point, SURVEY_START_TIME_MS, SURVEY_END_TIME_MS);
+  const peaks = findPeaks(point, SAMPLE_START_TIME_MS, SAMPLE_END_TIME_MS);
   return summariseErrors(peaks.map((peak) => convertMpsToKnots(peak.signedSpeedMps)));
 }
 
 function listTurnTimesMs(point: PredictionPoint, type: 'floodToEbb' | 'ebbToFlood'): number[] {
-  return findSlacks(point, SURVEY_START_TIME_MS, SURVEY_END_TIME_MS, LIMIT_MPS)
+  return findSlacks(point, SAMPLE_START_TIME_MS, SAMPLE_END_TIME_MS, LIMIT_MPS)
     .filter((slack) => slack.type === type)
     .map((slack) => slack.timeMs);
 }
@@ -46,7 +46,7 @@ function listReferenceTimesMs(
 ): number[] {
   if (site.bay === RIP_SITE.bay) return listTurnTimesMs(requirePoint(model, RIP_SITE), type);
   const stonyPoint = requireSitePoint(model, 'stony-point-jetty');
-  return findTideEvents(stonyPoint, SURVEY_START_TIME_MS, SURVEY_END_TIME_MS)
+  return findTideEvents(stonyPoint, SAMPLE_START_TIME_MS, SAMPLE_END_TIME_MS)
     .filter((tide) => tide.type === (type === 'floodToEbb' ? 'high' : 'low'))
     .map((tide) => tide.timeMs);
 }
@@ -62,7 +62,7 @@ function describeSite(model: TidalModel, site: Site): Check {
   return {
     name: site.name,
     figure:
-      `peak ${median.toFixed(1)} kn, springs ${percentile95.toFixed(1)} kn; ` +
+      `depth ${point.depthM.toFixed(1)} m; peak ${median.toFixed(1)} kn, springs ${percentile95.toFixed(1)} kn; ` +
       `ebb begins ${ebbLag}, flood begins ${floodLag}; ` +
       `spread ${spreadMin} min, shown as ${point.confidence.uncertaintyMin} min`,
   };

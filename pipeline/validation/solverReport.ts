@@ -5,11 +5,12 @@ import type { M2Error } from '../harmonics/phasor';
 const REPORT_PATH = 'pipeline/results/solver-report.json';
 const SIGNIFICANT_DIGIT_COUNT = 5;
 
-/** The long runs before assimilation, kept so that validation needs no solver run. */
+/** Figures of the depth model and of the runs before assimilation, so validation needs neither. */
 export interface SolverReport {
   stationErrors: Record<string, M2Error>;
   /** The flow along the Rip's axis, over `CURRENT_CONSTITUENTS`. */
   ripAlongTerms: number[];
+  westernPortDryingAreaKm2: number;
 }
 
 export function writeSolverReport(report: SolverReport): void {

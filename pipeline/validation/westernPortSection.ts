@@ -4,7 +4,6 @@ import {
   updateCurrentField,
 } from '@/prediction/currentField';
 import {
-  BAY_BOUNDS,
   METRES_PER_DEGREE_LAT,
   METRES_PER_DEGREE_LON,
   RADIANS_PER_DEGREE,
@@ -16,7 +15,7 @@ import { DAY_MS, HOUR_MS } from '@/time/durations';
 
 import { createRangeCheck, requireSitePoint, type ValidationSection } from './checks';
 import type { ChartPoint } from './drawCharts';
-import { measurePeakSpeedsKn, SURVEY_START_TIME_MS } from './siteSection';
+import { measurePeakSpeedsKn, SAMPLE_START_TIME_MS } from './siteSection';
 
 const SAMPLE_SPACING_M = 100;
 const FRENCH_ISLAND = { lat: -38.35, lon: 145.35 };
@@ -24,27 +23,13 @@ const RAY_LENGTH_M = 20_000;
 const BEARING_STEP_DEG = 5;
 const FLOOD_HOURS_BEFORE_HIGH_WATER = [4, 3, 2, 1, 0];
 
-function measureDryingAreaKm2(model: TidalModel): number {
-  const { west, south, east, north } = BAY_BOUNDS.WP;
-  let sampleCount = 0;
-  for (let lat = south; lat < north; lat += SAMPLE_SPACING_M / METRES_PER_DEGREE_LAT) {
-    for (let lon = west; lon < east; lon += SAMPLE_SPACING_M / METRES_PER_DEGREE_LON) {
-      const weights = findCurrentWeights(model, { lat, lon });
-      if (!weights) continue;
-      const { bay, currents } = model.bays[weights.bayIndex];
-      if (bay === 'WP' && interpolateNodeValues(currents.depthsM, weights) < 0) sampleCount++;
-    }
-  }
-  return sampleCount * (SAMPLE_SPACING_M / 1000) ** 2;
-}
-
 /** Returns the mean clockwise flow round French Island during one flood, in m³/s, by bearing. */
 function measureFloodCirculation(model: TidalModel): ChartPoint[] {
   const stonyPoint = requireSitePoint(model, 'stony-point-jetty');
   const [highWater] = findTideEvents(
     stonyPoint,
-    SURVEY_START_TIME_MS,
-    SURVEY_START_TIME_MS + DAY_MS,
+    SAMPLE_START_TIME_MS,
+    SAMPLE_START_TIME_MS + DAY_MS,
   ).filter(({ type }) => type === 'high');
   const field = createCurrentField(model);
   const velocity = { eastMps: 0, northMps: 0 };
@@ -81,7 +66,7 @@ function findDivideBearingDeg(circulation: ChartPoint[]): number {
 }
 
 /** Compares Western Port with the published facts that constrain its estimated depths. */
-export function validateWesternPort(model: TidalModel): ValidationSection {
+export function validateWesternPort(model: TidalModel, dryingAreaKm2: number): ValidationSection {
   const circulation = measureFloodCirculation(model);
   const divideBearingDeg = findDivideBearingDeg(circulation);
   const sanRemo = measurePeakSpeedsKn(requireSitePoint(model, 'san-remo-bridge'));
@@ -90,7 +75,7 @@ export function validateWesternPort(model: TidalModel): ValidationSection {
     title: 'Western Port against published descriptions',
     isRequired: false,
     checks: [
-      createRangeCheck('Area that dries', measureDryingAreaKm2(model), [240, 300], 'km²', 0),
+      createRangeCheck('Area that dries, in the depth model', dryingAreaKm2, [240, 300], 'km²', 0),
       createRangeCheck('Tidal divide, from French Island', divideBearingDeg, [23, 68], '°', 0),
       createRangeCheck('San Remo Bridge, spring peak', sanRemo.percentile95, [5, 6], 'kn', 1),
       createRangeCheck('Western Entrance, median peak', entrance.median, [1.5, 2.5], 'kn', 1),
