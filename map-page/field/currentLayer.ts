@@ -6,6 +6,7 @@ import {
   type BayField,
   type CurrentField,
 } from '@/prediction/currentField';
+import type { Bounds } from '@/prediction/geometry';
 import { getPredictionPoint } from '@/prediction/predictionPoint';
 import { formatSpeedValue } from '@/units/speed';
 
@@ -21,14 +22,18 @@ const VECTOR_STYLES: Record<CurrentMode, WaterLayer['vectorStyle']> = {
   flow: 'flow',
 };
 
-/** Updates the `visibleBays` of `field` to `timeMs`. The layer is valid until the next update. */
+/**
+ * Updates the `visibleBays` of `field` to `timeMs`, only inside `bounds` if they are given. The
+ * layer is valid until the next update.
+ */
 export function createCurrentLayer(
   field: CurrentField,
   visibleBays: BayField[],
   timeMs: number,
   { currentMode, speedUnit }: MapLayers,
+  bounds?: Bounds,
 ): WaterLayer {
-  updateCurrentField({ ...field, bays: visibleBays }, timeMs);
+  updateCurrentField({ ...field, bays: visibleBays }, timeMs, bounds);
   const coloredBays = currentMode === 'arrows' ? [] : visibleBays;
   return {
     colorFields: coloredBays.map((bay) =>

@@ -1,15 +1,22 @@
 import { type BasisFunction, createHarmonicBasis } from '@/prediction/astronomy';
 import { DRY_DEPTH_M } from '@/prediction/drying';
-import type { Position } from '@/prediction/geometry';
+import { type Bounds, containsPosition, type Position } from '@/prediction/geometry';
 import { getGridPosition } from '@/prediction/gridSearch';
 import {
   findCurrentWeights,
   interpolateNodeValues,
   type NodeWeights,
 } from '@/prediction/gridWeights';
-import { evaluateAllNodes } from '@/prediction/harmonicTerms';
+import { evaluateNodes } from '@/prediction/harmonicTerms';
 import { findCoarseGridWeights } from '@/prediction/coarseGridWeights';
-import type { BayModel, CurrentGrid, LevelGrid, TidalModel } from '@/prediction/tidalModel';
+import { memoiseByObject } from '@/prediction/memoise';
+import type {
+  BayModel,
+  CurrentGrid,
+  LevelGrid,
+  NodeGrid,
+  TidalModel,
+} from '@/prediction/tidalModel';
 
 /** One bay at one instant. The first five arrays have one entry for each node of `grid`. */
 export interface BayField {
@@ -74,15 +81,23 @@ export function createCurrentField(model: TidalModel): CurrentField {
   };
 }
 
-export function updateCurrentField(field: CurrentField, timeMs: number): void {
+const listNodes = memoiseByObject(({ nodeIndexes }: NodeGrid) =>
+  Int32Array.from(nodeIndexes).filter((node) => node >= 0),
+);
+
+/** With `bounds`, only the nodes inside them are updated, and the others keep their values. */
+export function updateCurrentField(field: CurrentField, timeMs: number, bounds?: Bounds): void {
   const currentBasis = field.getCurrentBasis(timeMs);
   const levelBasis = field.getLevelBasis(timeMs);
   for (const bay of field.bays) {
     const { grid, eastMps, northMps, waterDepthsM, levelHeightsM, levelWeights } = bay;
-    evaluateAllNodes(grid.eastTerms, currentBasis, eastMps);
-    evaluateAllNodes(grid.northTerms, currentBasis, northMps);
-    evaluateAllNodes(bay.levelGrid.levelTerms, levelBasis, levelHeightsM);
-    for (let node = 0; node < waterDepthsM.length; node++) {
+    const nodes = bounds
+      ? listNodes(grid).filter((node) => containsPosition(bounds, bay.nodePositions[node]))
+      : listNodes(grid);
+    evaluateNodes(grid.eastTerms, nodes, currentBasis, eastMps);
+    evaluateNodes(grid.northTerms, nodes, currentBasis, northMps);
+    evaluateNodes(bay.levelGrid.levelTerms, listNodes(bay.levelGrid), levelBasis, levelHeightsM);
+    for (const node of nodes) {
       const heightM = interpolateNodeValues(levelHeightsM, levelWeights[node]);
       waterDepthsM[node] = grid.depthsM[node] + heightM;
       if (waterDepthsM[node] <= DRY_DEPTH_M) {

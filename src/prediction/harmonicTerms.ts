@@ -21,19 +21,21 @@ export function interpolateTerms(quantised: QuantisedTerms, found: NodeWeights):
 }
 
 /**
- * Writes the value of every node for one instant's `basis` into `output`. Taking two nodes and two
+ * Writes the value of each of `nodes` for one instant's `basis` into `output`. Taking two nodes and two
  * terms at a time nearly halves the time in V8.
  */
-export function evaluateAllNodes(
+export function evaluateNodes(
   quantised: QuantisedTerms,
+  nodes: Int32Array,
   basis: Float64Array,
   output: Float32Array,
 ): void {
   const { majorTermCount, minorTermCount, majorValues, minorValues, majorScales, minorScales } =
     quantised;
   const minorBasis = basis.subarray(majorTermCount);
-  for (let first = 0; first < output.length; first += 2) {
-    const second = Math.min(first + 1, output.length - 1);
+  for (let index = 0; index < nodes.length; index += 2) {
+    const first = nodes[index];
+    const second = nodes[Math.min(index + 1, nodes.length - 1)];
     let firstOffset = first * majorTermCount;
     let secondOffset = second * majorTermCount;
     let firstSum = 0;
