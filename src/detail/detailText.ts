@@ -16,7 +16,14 @@ import type { DaySummary } from './daySummary';
 const SURVEY_CEILING_M = 40;
 /** Includes Pope's Eye and Portsea. */
 const HEADS_RADIUS_M = 8000;
-const HURRICANE_SITE_ID = 'hurricane-wreck';
+
+/** Published advice that disagrees with the model, by site id. */
+const SITE_ADVICE: Partial<Record<string, string>> = {
+  'hurricane-wreck':
+    'Published advice for the Hurricane conflicts: slack is put at 5–15 minutes after the Heads, or at 2.5 hours after.',
+  'lonsdale-wall':
+    'Divers report only 15–45 minutes of slack at Lonsdale Wall, less than the model gives. Plan on the shorter time.',
+};
 
 export const SPRING_NEAP_TEXTS: Record<SpringNeapPhase, { name: string; meaning: string }> = {
   springs: { name: 'Springs', meaning: 'Bigger tides' },
@@ -42,16 +49,15 @@ export function listCaveats(point: PredictionPoint): string[] {
   const { confidence, position, weights } = point;
   const isAtHeads = getPlanarDistanceM(position, RIP_SITE) <= HEADS_RADIUS_M;
   return [
+    weights.site && SITE_ADVICE[weights.site.id],
     hasFasterWaterNearby(point) &&
       `The stream runs much faster within ${FASTER_WATER_RADIUS_M} m of here.`,
     confidence.depthQuality === 'estimated' && 'Depths here are estimated, not surveyed.',
-    weights.site?.id === HURRICANE_SITE_ID &&
-      'Published advice for the Hurricane conflicts: slack is put at 5–15 minutes after the Heads, or at 2.5 hours after.',
     'Wind and air pressure shift the turn at every site, the Rip included.',
     isAtHeads
       ? 'At the Heads, slack comes about 3 h from local high or low water. Don’t read it off a table of tide heights.'
       : 'Slack is when the current stops, which can be hours from high or low water.',
-  ].filter((caveat) => caveat !== false);
+  ].filter((caveat) => typeof caveat === 'string');
 }
 
 /** Null for a day of 24 hours. */
