@@ -17,14 +17,6 @@ const SURVEY_CEILING_M = 40;
 /** Includes Pope's Eye and Portsea. */
 const HEADS_RADIUS_M = 8000;
 
-/** Published advice that disagrees with the model, by site id. */
-const SITE_ADVICE: Partial<Record<string, string>> = {
-  'hurricane-wreck':
-    'Published advice for the Hurricane conflicts: slack is put at 5–15 minutes after the Heads, or at 2.5 hours after.',
-  'lonsdale-wall':
-    'Divers report only 15–45 minutes of slack at Lonsdale Wall, less than the model gives. Plan on the shorter time.',
-};
-
 export const SPRING_NEAP_TEXTS: Record<SpringNeapPhase, { name: string; meaning: string }> = {
   springs: { name: 'Springs', meaning: 'Bigger tides' },
   towardsNeaps: { name: 'Towards neaps', meaning: 'Tides shrinking' },
@@ -46,10 +38,9 @@ export function formatDepth({ depthM, confidence }: PredictionPoint): string {
 
 /** What the user must know about the slack times at `point`, beyond their uncertainty. */
 export function listCaveats(point: PredictionPoint): string[] {
-  const { confidence, position, weights } = point;
+  const { confidence, position } = point;
   const isAtHeads = getPlanarDistanceM(position, RIP_SITE) <= HEADS_RADIUS_M;
   return [
-    weights.site && SITE_ADVICE[weights.site.id],
     hasFasterWaterNearby(point) &&
       `The stream runs much faster within ${FASTER_WATER_RADIUS_M} m of here.`,
     confidence.depthQuality === 'estimated' && 'Depths here are estimated, not surveyed.',
@@ -57,7 +48,7 @@ export function listCaveats(point: PredictionPoint): string[] {
     isAtHeads
       ? 'At the Heads, slack comes about 3 h from local high or low water. Don’t read it off a table of tide heights.'
       : 'Slack is when the current stops, which can be hours from high or low water.',
-  ].filter((caveat) => typeof caveat === 'string');
+  ].filter((caveat) => caveat !== false);
 }
 
 /** Null for a day of 24 hours. */

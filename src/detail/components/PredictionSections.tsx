@@ -21,6 +21,7 @@ import { DayWindowList } from './DayWindowList';
 import { LockedDayChart } from './LockedDayChart';
 import { NextSlackCard } from './NextSlackCard';
 import { PositionSection } from './PositionSection';
+import { SiteAdvice } from './SiteAdvice';
 import { TideAndSunSection } from './TideAndSunSection';
 
 /** In a shorter window, the half-height sheet cannot show both the readout and the next slack. */
@@ -57,6 +58,7 @@ export function PredictionSections({
         outlook={outlook}
         linkedTimeMs={selectedDay.linkedTimeMs}
       />
+      <SiteAdvice point={point} />
       {isSlackFirst && <CurrentReadout outlook={outlook} />}
       <Card>
         <DateBar selectedDay={selectedDay} />

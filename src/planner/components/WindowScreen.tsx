@@ -5,6 +5,7 @@ import { ReminderButton } from '@/alerts/components/ReminderButton';
 import { LockedFeatureCard } from '@/billing/components/LockedFeatureCard';
 import { useIsAllowed } from '@/billing/entitlementStore';
 import { ConfidenceNote } from '@/detail/components/ConfidenceNote';
+import { SiteAdvice } from '@/detail/components/SiteAdvice';
 import { timeParameterSchema } from '@/detail/useSelectedDay';
 import { findSlacks } from '@/prediction/slacks';
 import { useNowMs } from '@/services/clockStore';
@@ -51,6 +52,7 @@ function WindowSheet({ details }: { details: WindowDetails }): ReactElement {
   return (
     <Sheet title={target.name} subtitle={formatRelativeDate(getCalendarDate(slack.timeMs), today)}>
       <WindowSummary details={details} />
+      <SiteAdvice point={point} />
       <ReminderButton target={target} slack={slack} />
       <ShareWindowButtons details={details} />
       <RowGroup>
